@@ -1,0 +1,16 @@
+@import '@fontsource/roboto/400.css';
+@import '@fontsource/roboto/500.css';
+@import '@fontsource/roboto/600.css';
+@import '@fontsource/roboto/700.css';
+@import '@fontsource/roboto-mono/400.css';
+@import '@fontsource/roboto-mono/700.css';
+
+@font-face {
+  font-family: Ionicons;
+  src: url('../../node_modules/@react-native-vector-icons/ionicons/fonts/Ionicons.ttf');
+}
+
+/* React Native for Web renders the family `monospace` as this inline or class value. */
+[style*='monospace'] {
+  font-family: 'Roboto Mono', monospace !important;
+}

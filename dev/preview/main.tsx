@@ -1,0 +1,26 @@
+import { createRoot } from 'react-dom/client';
+import { App } from '../../src/App';
+import { releaseConfig } from '../../src/config/releaseConfig';
+import { createPollingPushService } from '../../src/push/createPollingPushService';
+import { PhoneFrame } from './components/PhoneFrame';
+import { createBrowserDevice } from './device/createBrowserDevice';
+
+const MAX_PHONE_WIDTH_PX = 600;
+
+const config = { ...releaseConfig, apiUrl: window.location.origin };
+const rootElement = document.getElementById('root');
+if (!rootElement) {
+  throw new Error('index.html has no element with id "root"');
+}
+
+createRoot(rootElement).render(
+  window.innerWidth > MAX_PHONE_WIDTH_PX ? (
+    <PhoneFrame />
+  ) : (
+    <App
+      device={createBrowserDevice()}
+      config={config}
+      createPushService={createPollingPushService}
+    />
+  ),
+);

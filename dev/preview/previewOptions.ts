@@ -1,0 +1,10 @@
+const parameters = new URLSearchParams(window.location.search);
+
+/** Device states that a browser cannot produce, selected by URL parameters. */
+export const previewOptions = {
+  platform: parameters.get('platform') === 'ios' ? 'ios' : 'android',
+  areLinksUnavailable: parameters.get('links') === 'unavailable',
+  isGalleryDenied: parameters.get('gallery') === 'denied',
+  isMapUnavailable: parameters.get('map') === 'unavailable',
+  areNotificationsDenied: parameters.get('notifications') === 'denied',
+} as const;
