@@ -1,0 +1,173 @@
+import {
+  drawCloud,
+  drawHills,
+  drawHouse,
+  drawMountains,
+  drawPine,
+  drawSkyline,
+  drawStreet,
+  drawSun,
+  drawTree,
+} from '../landscape';
+import { drawPerson, OFFICER, TRAFFIC_OFFICER } from '../people';
+import {
+  AMBER,
+  BLUE,
+  drawBackground,
+  drawCircle,
+  drawRect,
+  drawText,
+  fillPath,
+  GREEN,
+  mirrorShapes,
+  NAVY,
+  RED,
+  repeatShape,
+  rotateShapes,
+  strokePath,
+  translateShapes,
+  WHITE,
+} from '../svg';
+import { drawCarSide, drawPatrolCar } from '../vehicles';
+
+export const buildingScenes = {
+  'document-office': [
+    drawBackground('#9ccafc', '#e6f2ff'),
+    drawSun(1010, 120),
+    drawCloud(190, 150, 1),
+    drawSkyline(560),
+    drawRect(0, 550, 1200, 125, '#d5dde9'),
+    translateShapes(600, 560, 1, [
+      drawRect(-290, -340, 580, 340, '#fbfcfe'),
+      drawRect(-290, -340, 580, 22, '#dbe4f1'),
+      fillPath('M-330-336L0-470l330 134z', NAVY),
+      drawCircle(0, -388, 30, WHITE),
+      strokePath('M0-406v18l13 8', NAVY, 5),
+      repeatShape(
+        6,
+        index =>
+          drawRect(-252 + index * 88, -294, 64, 84, '#4c8df6', 5) +
+          fillPath(`M${-252 + index * 88} -230l64-50v22l-60 48z`, '#ffffff38'),
+      ),
+      mirrorShapes([
+        drawRect(124, -150, 128, 110, '#4c8df6', 5),
+        strokePath('M188-150v110', WHITE, 5),
+        drawRect(4, -130, 70, 130, '#244b9b'),
+        strokePath('M16-80v30', AMBER, 5),
+      ]),
+      drawRect(-104, -180, 208, 44, AMBER, 8),
+      drawText(0, -149, 25, NAVY, 'ДОКУМЕНТИ'),
+      drawRect(-310, 0, 620, 14, '#aebbd0'),
+    ]),
+    fillPath('M520 574h160l70 101H450z', '#eef2f8'),
+    drawTree(190, 590, 1.25),
+    drawTree(1020, 590, 1.15, '#3fa57c'),
+    drawPerson(410, 630, 0.52, { shirt: RED, hasLongHair: true }),
+    drawPerson(770, 622, 0.54, { shirt: GREEN }),
+    drawPerson(822, 626, 0.34, { shirt: AMBER, pose: 'raised' }),
+  ],
+
+  academy: [
+    drawBackground('#ffc98f', '#fff3dc'),
+    drawSun(170, 150),
+    drawCloud(1000, 140, 1.1),
+    drawHills(470),
+    translateShapes(600, 500, 1, [
+      drawRect(-420, -220, 840, 220, '#e9b98c'),
+      drawRect(-436, -240, 872, 26, '#b4553c'),
+      mirrorShapes([
+        repeatShape(6, index =>
+          drawRect(222 + (index % 3) * 64, -190 + Math.floor(index / 3) * 92, 40, 62, NAVY, 4),
+        ),
+      ]),
+      drawRect(-190, -290, 380, 290, '#e3d3bb'),
+      fillPath('M-220-286L0-400l220 114z', '#b4553c'),
+      fillPath('M-140-302L0-374l140 72z', '#fffaf0'),
+      drawCircle(0, -330, 16, AMBER),
+      repeatShape(6, index => drawRect(-182 + index * 67, -280, 29, 280, '#fffaf0')),
+      drawRect(-200, -286, 400, 22, '#fffaf0'),
+    ]),
+    drawRect(0, 500, 1200, 175, '#e7dccb'),
+    drawTree(90, 520, 1.2),
+    drawTree(1110, 520, 1.2),
+    repeatShape(7, index =>
+      drawPerson(270 + index * 110, 620, 0.7, { ...OFFICER, hasLongHair: index % 3 === 1 }),
+    ),
+  ],
+
+  'police-station': [
+    drawBackground('#b5e3e8', '#f0fafb'),
+    drawCloud(960, 130, 1.1),
+    drawCloud(200, 110, 0.7),
+    drawHills(440),
+    drawPine(130, 520, 1.3),
+    drawRect(260, 200, 600, 320, '#f5efe4'),
+    drawRect(240, 176, 640, 32, NAVY, 5),
+    drawRect(400, 232, 320, 62, BLUE, 8),
+    drawText(560, 278, 42, WHITE, 'ПОЛИЦИЈА'),
+    repeatShape(4, index =>
+      drawRect(
+        290 + index * 140,
+        330,
+        110,
+        index === 1 ? 190 : 100,
+        index === 1 ? NAVY : '#7fb2ee',
+        5,
+      ),
+    ),
+    drawTree(1010, 520, 1.45),
+    drawStreet(515),
+    drawPatrolCar(800, 622, 0.78),
+    drawPerson(385, 545, 0.62, { ...OFFICER, pose: 'raised' }),
+  ],
+
+  'border-post': [
+    drawBackground('#bcd7f7', '#f3f8ff'),
+    drawMountains(440),
+    drawHills(450),
+    drawPine(80, 520, 1.1),
+    drawPine(1130, 520, 1.2),
+    drawStreet(510),
+    drawRect(250, 190, 22, 330, '#7c8aa3'),
+    drawRect(930, 190, 22, 330, '#7c8aa3'),
+    drawRect(200, 120, 800, 84, NAVY, 10),
+    drawText(600, 176, 38, WHITE, 'ГРАНИЧНИ ПРЕЛАЗ'),
+    drawRect(200, 200, 800, 10, AMBER),
+    drawRect(720, 330, 180, 190, '#f8fafc'),
+    drawRect(706, 312, 208, 24, BLUE, 5),
+    drawRect(740, 356, 140, 76, '#7fb2ee', 5),
+    drawCarSide(390, 610, 0.8, '#e07a3f'),
+    translateShapes(700, 530, 1, [
+      rotateShapes(32, [
+        drawRect(-300, -11, 330, 22, WHITE, 10),
+        repeatShape(4, index => drawRect(-280 + index * 72, -11, 36, 22, RED)),
+      ]),
+      drawRect(-22, -24, 44, 104, AMBER, 8),
+    ]),
+    drawPerson(850, 620, 0.82, { ...TRAFFIC_OFFICER, pose: 'raised' }),
+  ],
+
+  neighbourhood: [
+    drawBackground('#ffe2b8', '#fff8ea'),
+    drawSun(620, 140),
+    drawCloud(260, 130, 0.9),
+    drawHills(440, '#c5d68f', '#9fc47c'),
+    drawHouse(250, 520, 1.3),
+    drawHouse(950, 510, 1.2, '#e6eefc'),
+    drawTree(50, 540, 1.2, '#e0953f'),
+    drawTree(1150, 540, 1.2, '#d1703a'),
+    repeatShape(30, index => drawRect(index * 41, 490, 20, 76, WHITE, 8)),
+    drawRect(0, 514, 1200, 10, WHITE),
+    drawRect(0, 560, 1200, 115, '#e4d8c3'),
+    drawPerson(500, 625, 1.3, { ...OFFICER, pose: 'extended' }),
+    drawPerson(730, 625, 1.16, {
+      shirt: '#7c5cd6',
+      hair: '#c3c8d1',
+      hasLongHair: true,
+      accessory: strokePath('M36-124q16-20 26 2V-2', '#6b4a35', 6),
+    }),
+    translateShapes(650, 372, 1, [
+      rotateShapes(12, [drawRect(-22, -34, 48, 64, WHITE, 4), drawRect(-14, -24, 32, 12, AMBER)]),
+    ]),
+  ],
+};
