@@ -49,8 +49,8 @@ export function drawPine(x: number, y: number, scale: number, color = '#23695a')
 /** `y` is the base of the range. */
 export function drawMountains(y: number, color = '#8fb0d1'): string {
   return translateShapes(0, y, 1, [
-    fillPath('M0 0v-90l190-140 170 130 130-70 130 60 250-150 200 160 130-70V0z', color),
-    fillPath('M190-230l170 130 60 100H230zM870-260l200 160 40 100H820z', '#14306b18'),
+    fillPath('M0 60V-90l190-140 170 130 130-70 130 60 250-150 200 160 130-70V60z', color),
+    fillPath('M190-230l170 130 96 160H240zM870-260l200 160 64 160H808z', '#14306b18'),
     fillPath(
       'M190-230l66 50-42-6-20 22-26-22-44 5zM870-260l72 58-46-10-28 28-22-26-62 2z',
       '#f8fbff',

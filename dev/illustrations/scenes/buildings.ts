@@ -101,7 +101,7 @@ export const buildingScenes = {
     drawCloud(200, 110, 0.7),
     drawHills(440),
     drawPine(130, 520, 1.3),
-    drawRect(260, 200, 600, 320, '#f5efe4'),
+    drawRect(260, 200, 600, 320, '#f0dcb8'),
     drawRect(240, 176, 640, 32, NAVY, 5),
     drawRect(400, 232, 320, 62, BLUE, 8),
     drawText(560, 278, 42, WHITE, 'ПОЛИЦИЈА'),

@@ -76,12 +76,10 @@ export const rescueScenes = {
     drawHills(430),
     drawTree(130, 500, 1.5),
     drawPine(1100, 480, 1.2),
-    strokePath('M930 540V420M1050 540V420', WHITE, 12),
-    strokePath('M930 450h120M930 495h120', RED, 10),
-    drawCone(260, 600, 0.8),
-    strokePath('M585 350q40 110 140 50', INK, 5),
-    drawPerson(420, 620, 1.55, { ...OFFICER, hasLongHair: true, pose: 'extended' }),
-    drawDog(740, 620, 1.25),
+    drawCone(200, 600, 0.8),
+    strokePath('M535 345q60 190 200 80', INK, 5),
+    drawPerson(370, 620, 1.55, { ...OFFICER, hasLongHair: true, pose: 'extended' }),
+    drawDog(790, 620, 1.25),
   ],
 
   'mountain-rescue': [

@@ -195,6 +195,7 @@ export const roadScenes = {
     drawFirework(890, 170, 0.95, '#6fd3ff'),
     drawFirework(1090, 300, 0.5, '#8ff0b8'),
     drawFirework(100, 110, 0.45, '#c9b1ff'),
+    drawRect(0, 560, 1200, 115, '#1a1440'),
     drawSkyline(700, '#1a1440', '#f7cf6b'),
   ],
 };
