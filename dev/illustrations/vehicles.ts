@@ -27,6 +27,7 @@ export function drawCarRear(
     mirrorShapes([
       drawRect(138, -70, 66, 72, '#111827', 14),
       drawRect(188, -236, 50, 28, color, 12),
+      drawRect(172, -222, 30, 12, color),
     ]),
     fillPath(
       'M-216-60v-100q0-34 30-52l38-92q8-18 32-20q116-8 232 0q24 2 32 20l38 92q30 18 30 52v100q0 18-20 18h-392q-20 0-20-18z',
