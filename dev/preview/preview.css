@@ -26,6 +26,11 @@ textarea:focus {
   outline: none;
 }
 
+.font-scaled [data-scaled-text] {
+  font-size: var(--font-size) !important;
+  line-height: var(--line-height) !important;
+}
+
 .desktop {
   display: grid;
   flex: 1;

@@ -7,4 +7,6 @@ export const previewOptions = {
   isGalleryDenied: parameters.get('gallery') === 'denied',
   isMapUnavailable: parameters.get('map') === 'unavailable',
   areNotificationsDenied: parameters.get('notifications') === 'denied',
+  usesSamplePush: parameters.get('push') === 'sample',
+  fontScale: Number(parameters.get('fontScale')) || 1,
 } as const;

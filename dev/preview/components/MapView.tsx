@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 import type { MapMarker, MapViewProps } from '../../../src/device/componentTypes';
+import mapPinUrl from '../../brand/mapPin.svg';
 import { previewOptions } from '../previewOptions';
 import { SchematicMap } from './SchematicMap';
 
@@ -53,16 +54,7 @@ export function MapView(props: MapViewProps) {
             style={{ ...projectMarker(marker), zIndex: Number(isSelected) }}
             onClick={() => onMarkerPress?.(marker.id)}
           >
-            <svg viewBox="0 0 40 52" width={isSelected ? 40 : 28} aria-hidden>
-              <path
-                d="M20 2C10 2 2 10 2 20c0 12 18 30 18 30s18-18 18-30C38 10 30 2 20 2z"
-                fill="#1D4ED8"
-                stroke="#FFF"
-                strokeWidth="3"
-                strokeLinejoin="round"
-              />
-              <circle cx="20" cy="20" r="6.5" fill="#FFF" />
-            </svg>
+            <img src={mapPinUrl} alt="" width={isSelected ? 40 : 30} />
           </Element>
         );
       })}

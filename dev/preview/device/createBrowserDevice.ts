@@ -4,6 +4,7 @@ import { MapView } from '../components/MapView';
 import { WebView } from '../components/WebView';
 import { createPreviewLog } from '../previewLog';
 import { previewOptions } from '../previewOptions';
+import { display } from './display';
 import { lifecycle } from './lifecycle';
 import { createLinkOpener } from './links';
 import { locationProvider } from './location';
@@ -21,6 +22,7 @@ export function createBrowserDevice(): Device {
     storage,
     network,
     lifecycle,
+    display,
     location: locationProvider,
     photoPicker,
     photoStorage,
