@@ -6,7 +6,7 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
 
-const TEST_FILES = ['**/*.test.{ts,tsx}', '**/*.spec.ts'];
+const TEST_FILES = ['**/*.test.{ts,tsx}', '**/*.spec.ts', 'playwright.config.ts'];
 
 const DEV_IMPORTS = {
   regex: '^(\\.\\./)+(dev|test)/',
@@ -28,7 +28,15 @@ function restrictImports(...patterns) {
 }
 
 export default defineConfig(
-  globalIgnores(['android', 'ios', 'build', '**/dist', '**/*.generated.ts', 'dev/.data']),
+  globalIgnores([
+    'android',
+    'ios',
+    'build',
+    '**/dist',
+    '**/*.generated.ts',
+    'dev/.data',
+    'test-results',
+  ]),
   js.configs.recommended,
   {
     files: ['**/*.{js,mjs}'],
@@ -72,6 +80,11 @@ export default defineConfig(
     files: ['src/device/native/**/*.{ts,tsx}'],
     ignores: TEST_FILES,
     rules: restrictImports(DEV_IMPORTS),
+  },
+  {
+    // Playwright reads a fixture's dependencies from its destructured parameter.
+    files: ['test/e2e/**'],
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
   },
   {
     files: TEST_FILES,

@@ -110,6 +110,12 @@ export interface LocaleProvider {
   getLanguageTags(): string[];
 }
 
+export interface DisplaySettings {
+  /** The system's text size as a multiple of the default. */
+  getFontScale(): number;
+  isReducedMotionEnabled(): Promise<boolean>;
+}
+
 export type PhonePlatform = 'android' | 'ios';
 
 /** Everything that reaches the phone. An entry point hands one implementation to `App`. */
@@ -126,4 +132,5 @@ export interface Device extends DeviceComponents {
   share: ShareSheet;
   notifications: Notifications;
   locale: LocaleProvider;
+  display: DisplaySettings;
 }

@@ -1,0 +1,99 @@
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import type { InfiniteData } from '@tanstack/react-query';
+import type {
+  PersistedClient,
+  PersistQueryClientOptions,
+} from '@tanstack/react-query-persist-client';
+import type { KeyValueStorage } from '../device/types';
+import { ARTICLES_PATH } from './articles';
+import type { Content } from './content';
+import { isRecord } from './requestError';
+import type { Schemas } from './types';
+
+export const CACHE_STORAGE_KEY = 'content-cache';
+export const MAX_CACHE_BYTES = 1_500_000;
+
+/** Changing this discards the stored cache, which holds nothing that the server does not. */
+const CACHE_FORMAT_VERSION = '1';
+
+type StoredQuery = PersistedClient['clientState']['queries'][number];
+type ArticlePages = InfiniteData<Content<Schemas['ArticlePage']>>;
+
+function countUtf8Bytes(text: string): number {
+  let byteCount = text.length;
+  for (let index = 0; index < text.length; index++) {
+    const codeUnit = text.charCodeAt(index);
+    byteCount += Number(codeUnit > 0x7f) + Number(codeUnit > 0x7ff);
+  }
+  return byteCount;
+}
+
+function measureBytes(value: unknown): number {
+  return countUtf8Bytes(JSON.stringify(value));
+}
+
+function getArticlePages({ queryKey, state }: StoredQuery): ArticlePages | undefined {
+  const isPaged = queryKey[0] === ARTICLES_PATH && isRecord(state.data) && 'pages' in state.data;
+  return isPaged ? (state.data as ArticlePages) : undefined;
+}
+
+/** Lower sorts first and is evicted first: article lists by their oldest page, then by last use. */
+function getEvictionOrder(query: StoredQuery): number {
+  const lastPage = getArticlePages(query)?.pages.at(-1);
+  if (!lastPage) {
+    return Date.now() + query.state.dataUpdatedAt;
+  }
+  return Date.parse(lastPage.body.items[0]?.published_at ?? '') || 0;
+}
+
+/** Returns `query` without its last article page, or nothing when no data would remain. */
+function evictFromQuery(query: StoredQuery): StoredQuery[] {
+  const articlePages = getArticlePages(query);
+  if (!articlePages || articlePages.pages.length === 1) {
+    return [];
+  }
+  const data = {
+    pages: articlePages.pages.slice(0, -1),
+    pageParams: articlePages.pageParams.slice(0, -1),
+  };
+  return [{ ...query, state: { ...query.state, data } }];
+}
+
+/** A failed refetch keeps its data, and that data is stored as if the refetch had not happened. */
+function clearFailure(query: StoredQuery): StoredQuery {
+  const cleared = { status: 'success', error: null, fetchFailureReason: null } as const;
+  return { ...query, state: { ...query.state, ...cleared } };
+}
+
+function serializeCache(client: PersistedClient): string {
+  const queries = client.clientState.queries.map(clearFailure);
+  const limitedClient = { ...client, clientState: { mutations: [], queries } };
+  let excessBytes = measureBytes(limitedClient) - MAX_CACHE_BYTES;
+  while (excessBytes > 0 && queries.length > 0) {
+    queries.sort((first, second) => getEvictionOrder(first) - getEvictionOrder(second));
+    const evicted = queries.splice(0, 1);
+    const remainder = evicted.flatMap(evictFromQuery);
+    queries.push(...remainder);
+    excessBytes -= measureBytes(evicted) - measureBytes(remainder);
+  }
+  return JSON.stringify(limitedClient);
+}
+
+export function createPersistOptions(
+  storage: KeyValueStorage,
+): Omit<PersistQueryClientOptions, 'queryClient'> {
+  return {
+    persister: createAsyncStoragePersister({
+      storage,
+      key: CACHE_STORAGE_KEY,
+      serialize: serializeCache,
+    }),
+    buster: CACHE_FORMAT_VERSION,
+    maxAge: Infinity,
+    dehydrateOptions: {
+      shouldDehydrateQuery: query => query.state.data !== undefined,
+      // Checks and lookups are mutations, and their results never reach storage.
+      shouldDehydrateMutation: () => false,
+    },
+  };
+}

@@ -1,0 +1,72 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
+import { GUTTER, spacing, type Tone } from '../theme';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import type { IconName } from './Icon';
+import { IconBadge } from './IconBadge';
+
+export interface OutcomeProps {
+  icon: IconName;
+  tone?: Tone;
+  title: string;
+  explanation?: string | null;
+  action?: { label: string; icon?: IconName; onPress: () => void };
+  /** A result that the user asked for has a larger title than an empty or error state. */
+  isResult?: boolean;
+}
+
+/** The one layout of empty, error, not-found and success states. */
+export function Outcome(props: OutcomeProps) {
+  const { icon, tone = 'neutral', title, explanation, action, isResult } = props;
+  useAnnouncement(title);
+  return (
+    <View style={styles.outcome}>
+      <IconBadge icon={icon} tone={tone} size={96} isRound />
+      <AppText
+        role="heading"
+        variant={isResult ? 'title' : 'subtitle'}
+        align="center"
+        style={styles.title}
+      >
+        {title}
+      </AppText>
+      {!!explanation && (
+        <AppText color="textSecondary" align="center">
+          {explanation}
+        </AppText>
+      )}
+      {action && <Button {...action} style={styles.action} />}
+    </View>
+  );
+}
+
+/** An `Outcome` that fills the rest of the screen, and scrolls when it does not fit. */
+export function FullOutcome({ children, ...outcome }: OutcomeProps & { children?: ReactNode }) {
+  return (
+    <ScrollView contentContainerStyle={styles.fullContent} keyboardShouldPersistTaps="handled">
+      <Outcome {...outcome} />
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  outcome: {
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingTop: spacing.xl,
+    paddingBottom: spacing.lg,
+    paddingHorizontal: spacing.sm,
+  },
+  title: { marginTop: spacing.sm },
+  action: { marginTop: spacing.md, minWidth: 160, maxWidth: '100%' },
+  fullContent: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: spacing.md,
+    paddingHorizontal: GUTTER,
+    paddingBottom: spacing.xxl * 2,
+  },
+});

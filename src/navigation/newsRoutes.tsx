@@ -1,0 +1,3 @@
+export const newsRoutes = <></>;
+
+export const newsTab = <></>;

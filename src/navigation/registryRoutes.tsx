@@ -1,0 +1,3 @@
+export const registryRoutes = <></>;
+
+export const registryTab = <></>;

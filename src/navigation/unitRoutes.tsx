@@ -1,0 +1,3 @@
+export const unitRoutes = <></>;
+
+export const unitTab = <></>;

@@ -1,0 +1,39 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { Device, Unsubscribe } from '../device/types';
+
+export interface DeviceState {
+  isOnline: boolean;
+  isForeground: boolean;
+  isReducedMotion: boolean;
+}
+
+export type DeviceStateStore = StoreApi<DeviceState>;
+
+async function readDeviceState({ network, display, lifecycle }: Device): Promise<DeviceState> {
+  const [isOnline, isReducedMotion] = await Promise.all([
+    network.isOnline().catch(() => true),
+    display.isReducedMotionEnabled().catch(() => false),
+  ]);
+  return { isOnline, isReducedMotion, isForeground: lifecycle.isForeground() };
+}
+
+export async function loadDeviceStateStore(device: Device): Promise<DeviceStateStore> {
+  const state = await readDeviceState(device);
+  return createStore(() => state);
+}
+
+/** Keeps `store` current. No network event arrives in the background, so foreground reads afresh. */
+export function watchDeviceState(device: Device, store: DeviceStateStore): Unsubscribe {
+  const unsubscribeNetwork = device.network.subscribe(isOnline => store.setState({ isOnline }));
+  const unsubscribeLifecycle = device.lifecycle.subscribe(isForeground => {
+    if (isForeground) {
+      void readDeviceState(device).then(store.setState);
+    } else {
+      store.setState({ isForeground });
+    }
+  });
+  return () => {
+    unsubscribeNetwork();
+    unsubscribeLifecycle();
+  };
+}
