@@ -1,0 +1,1 @@
+DROP TABLE file_references, uploaded_files, form_versions, services, service_groups;
