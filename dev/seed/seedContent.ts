@@ -12,8 +12,9 @@ interface StaffRecord {
 }
 
 async function uploadAsset(staffApi: AxiosInstance, fileName: string): Promise<string> {
-  const file = await readAsset(fileName);
-  const { data } = await staffApi.postForm<Schemas['StoredFile']>('/files', { file });
+  const form = new FormData();
+  form.append('file', await readAsset(fileName));
+  const { data } = await staffApi.post<Schemas['StoredFile']>('/files', form);
   return data.url;
 }
 

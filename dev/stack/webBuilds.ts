@@ -7,7 +7,16 @@ export const BACK_OFFICE_VITE_CONFIG = 'backoffice/vite.config.ts';
 
 const VITE_PATH = path.join(REPOSITORY_DIRECTORY, 'node_modules/.bin/vite');
 
-export async function buildWebApp(viteConfig: string, outputDirectory: string): Promise<void> {
-  const args = ['build', '--config', viteConfig, '--outDir', outputDirectory, '--emptyOutDir'];
+/** A development build, because React and React Navigation log their warnings only there. */
+export async function buildPreview(outputDirectory: string): Promise<void> {
+  await runCommand(
+    VITE_PATH,
+    ['build', '--config', PREVIEW_VITE_CONFIG, '--outDir', outputDirectory, '--minify', 'false'],
+    { env: { ...process.env, NODE_ENV: 'development' } },
+  );
+}
+
+export async function buildBackOffice(outputDirectory: string): Promise<void> {
+  const args = ['build', '--config', BACK_OFFICE_VITE_CONFIG, '--outDir', outputDirectory];
   await runCommand(VITE_PATH, args);
 }

@@ -1,6 +1,6 @@
 import { test } from '@playwright/test';
 import { startPreviewServer } from '../../../dev/stack/previewServer';
-import { buildWebApp, PREVIEW_VITE_CONFIG } from '../../../dev/stack/webBuilds';
+import { buildPreview } from '../../../dev/stack/webBuilds';
 import { createAppDriver, type AppDriver } from './appDriver';
 import { guardConsole } from './consoleGuard';
 import { PREPARATION_TIMEOUT_MS, prepareOnce } from './runResources';
@@ -15,9 +15,7 @@ export const appTest = test.extend<TestFixtures, { previewDirectory: string }>({
   apiUrl: '',
 
   previewDirectory: [
-    async ({}, use) => {
-      await use(await prepareOnce('preview', output => buildWebApp(PREVIEW_VITE_CONFIG, output)));
-    },
+    async ({}, use) => use(await prepareOnce('preview', buildPreview)),
     { scope: 'worker', timeout: PREPARATION_TIMEOUT_MS },
   ],
 

@@ -9,7 +9,7 @@ import {
   type ServerProcess,
   type ServerSettings,
 } from '../../../dev/stack/serverProcess';
-import { BACK_OFFICE_VITE_CONFIG, buildWebApp } from '../../../dev/stack/webBuilds';
+import { buildBackOffice } from '../../../dev/stack/webBuilds';
 import { appTest } from './appTest';
 import { createBackOfficeDriver, type BackOfficeDriver } from './backOfficeDriver';
 import { guardConsole } from './consoleGuard';
@@ -45,10 +45,7 @@ export const serverTest = appTest.extend<TestFixtures, WorkerFixtures>({
   ],
 
   backOfficeDirectory: [
-    async ({}, use) => {
-      const build = (output: string) => buildWebApp(BACK_OFFICE_VITE_CONFIG, output);
-      await use(await prepareOnce('backoffice', build));
-    },
+    async ({}, use) => use(await prepareOnce('backoffice', buildBackOffice)),
     { scope: 'worker', timeout: PREPARATION_TIMEOUT_MS },
   ],
 
