@@ -9,8 +9,3 @@
   font-family: Ionicons;
   src: url('../../node_modules/@react-native-vector-icons/ionicons/fonts/Ionicons.ttf');
 }
-
-/* React Native for Web renders the family `monospace` as this inline or class value. */
-[style*='monospace'] {
-  font-family: 'Roboto Mono', monospace !important;
-}

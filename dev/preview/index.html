@@ -3,7 +3,6 @@
   <head>
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
-    <meta name="color-scheme" content="light dark" />
     <title>Pozornik</title>
     <link rel="icon" href="../brand/logo.svg" />
     <link rel="stylesheet" href="./fonts.css" />

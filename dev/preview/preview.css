@@ -1,4 +1,5 @@
 :root {
+  color-scheme: light dark;
   font-family: Roboto, sans-serif;
   background: light-dark(#f1f5f9, #0b1220);
 }

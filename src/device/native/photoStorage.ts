@@ -55,8 +55,8 @@ export function createPhotoStorage(): PhotoStorage {
     deletePhoto: fileName => deleteFile(getPath(fileName)),
     appendPhoto(formData, partName, fileName) {
       // React Native's FormData streams the file that such a descriptor names, in place of a Blob.
-      const file = { uri: getUri(fileName), name: fileName, type: 'image/jpeg' };
-      formData.append(partName, file as unknown as Blob);
+      const file = { uri: getUri(fileName), name: fileName, type: 'image/jpeg' } as unknown as Blob;
+      formData.append(partName, file);
       return Promise.resolve();
     },
   };
