@@ -1,0 +1,119 @@
+package filestore
+
+import (
+	"bytes"
+	"context"
+	"errors"
+	"fmt"
+	"image"
+	"image/jpeg"
+	_ "image/png" // Registers the PNG decoder.
+	"io"
+	"net/http"
+	"regexp"
+
+	"golang.org/x/image/draw"
+
+	"pozornik/server/internal/domain"
+)
+
+const (
+	jpegQuality          = 85
+	sniffByteCount       = 512
+	maxConcurrentDecodes = 4
+)
+
+var (
+	imageExtensions = map[string]string{"image/jpeg": ".jpg", "image/png": ".png"}
+	heicPattern     = regexp.MustCompile(`^(?s:.{4})ftyp(?:hei[cmsx]|hev[cx]|m[is]f1)`)
+)
+
+// ImageInfo describes a JPEG or PNG image.
+type ImageInfo struct {
+	ContentType string
+	Extension   string
+	Width       int
+	Height      int
+}
+
+// InspectImage checks the format and pixel count from the header alone, and rewinds source.
+func InspectImage(source io.ReadSeeker) (ImageInfo, error) {
+	header, err := readHeader(source, sniffByteCount)
+	if err != nil {
+		return ImageInfo{}, err
+	}
+	if heicPattern.Match(header) {
+		return ImageInfo{}, domain.NewError(domain.CodeHEICImage, nil)
+	}
+	contentType := http.DetectContentType(header)
+	extension, ok := imageExtensions[contentType]
+	if !ok {
+		return ImageInfo{}, domain.NewError(domain.CodeUnsupportedImage, nil)
+	}
+	size, _, err := image.DecodeConfig(source)
+	if err != nil || size.Width == 0 || size.Height == 0 {
+		return ImageInfo{}, domain.NewError(domain.CodeCorruptImage, nil)
+	}
+	if size.Width > domain.MaxImagePixels/size.Height {
+		return ImageInfo{}, domain.NewError(domain.CodeTooManyPixels, domain.Params{"max": domain.MaxImagePixels / 1_000_000})
+	}
+	_, err = source.Seek(0, io.SeekStart)
+	return ImageInfo{ContentType: contentType, Extension: extension, Width: size.Width, Height: size.Height}, err
+}
+
+// ReencodeImage returns source as an upright JPEG without metadata, scaled down to maxEdge
+// pixels. It waits until the images being decoded total at most domain.MaxImagePixels.
+func (s *Store) ReencodeImage(ctx context.Context, source io.ReadSeeker, maxEdge int) ([]byte, error) {
+	info, err := InspectImage(source)
+	if err != nil {
+		return nil, err
+	}
+	weight := int64(max(info.Width*info.Height, domain.MaxImagePixels/maxConcurrentDecodes))
+	if err := s.decodedPixels.Acquire(ctx, weight); err != nil {
+		return nil, fmt.Errorf("wait for image decoder: %w", err)
+	}
+	defer s.decodedPixels.Release(weight)
+
+	header, err := readHeader(source, maxMetadataBytes)
+	if err != nil {
+		return nil, err
+	}
+	decoded, _, err := image.Decode(source)
+	if err != nil {
+		return nil, domain.NewError(domain.CodeCorruptImage, nil)
+	}
+	upright := applyOrientation(scaleDown(decoded, maxEdge), parseOrientation(header))
+	var encoded bytes.Buffer
+	if err := jpeg.Encode(&encoded, upright, &jpeg.Options{Quality: jpegQuality}); err != nil {
+		return nil, fmt.Errorf("encode JPEG: %w", err)
+	}
+	return encoded.Bytes(), nil
+}
+
+// readHeader returns the first maxBytes of source, and rewinds it.
+func readHeader(source io.ReadSeeker, maxBytes int64) ([]byte, error) {
+	if _, err := source.Seek(0, io.SeekStart); err != nil {
+		return nil, err
+	}
+	header, readErr := io.ReadAll(io.LimitReader(source, maxBytes))
+	_, seekErr := source.Seek(0, io.SeekStart)
+	return header, errors.Join(readErr, seekErr)
+}
+
+// scaleDown returns source on a white background, at most maxEdge pixels wide and high. It at
+// most halves per step: a larger bilinear step skips pixels, and the kernel scalers allocate
+// hundreds of megabytes for a large image.
+func scaleDown(source image.Image, maxEdge int) *image.RGBA {
+	for {
+		size := source.Bounds().Size()
+		edge := max(size.X, size.Y)
+		nextEdge := min(edge, max(maxEdge, edge/2))
+		scaled := image.NewRGBA(image.Rect(0, 0, max(1, size.X*nextEdge/edge), max(1, size.Y*nextEdge/edge)))
+		draw.Draw(scaled, scaled.Bounds(), image.White, image.Point{}, draw.Src)
+		draw.ApproxBiLinear.Scale(scaled, scaled.Bounds(), source, source.Bounds(), draw.Over, nil)
+		if nextEdge <= maxEdge {
+			return scaled
+		}
+		source = scaled
+	}
+}
