@@ -45,7 +45,7 @@ type Service struct {
 // Normalize implements Record.
 func (s *Service) Normalize() FieldErrors {
 	errs := FieldErrors{}
-	if s.ID == "invalid-documents" || s.ID == "violations" {
+	if s.ID == DatasetInvalidDocuments || s.ID == DatasetViolations {
 		errs.Add("id", CodeReservedID, nil)
 	}
 	errs.checkFormat("group_id", s.GroupID, recordIDPattern)
