@@ -33,6 +33,7 @@ type console struct {
 var commands = map[string]func(ctx context.Context, args []string, console console) error{
 	"serve":          runServe,
 	"migrate":        runMigrate,
+	"import":         runImport,
 	"create-account": runCreateAccount,
 }
 

@@ -54,11 +54,20 @@ func runServe(ctx context.Context, args []string, console console) error {
 
 	logger := slog.New(slog.NewJSONHandler(console.stderr, nil))
 	server := api.NewServer(api.Dependencies{Config: cfg, Store: store, Files: files, Logger: logger, Now: time.Now})
+	jobs, err := buildJobs(cfg, store, server, logger)
+	if err != nil {
+		return err
+	}
 	listener, err := new(net.ListenConfig).Listen(ctx, "tcp", cfg.HTTPAddr)
 	if err != nil {
 		return fmt.Errorf("listen on HTTP_ADDR %q: %w", cfg.HTTPAddr, err)
 	}
-	return serveUntilCanceled(ctx, listener, server, logger)
+	stopJobs, err := startJobs(jobs, logger)
+	if err != nil {
+		return errors.Join(err, listener.Close())
+	}
+	serveErr := serveUntilCanceled(ctx, listener, server, logger)
+	return errors.Join(serveErr, stopJobs())
 }
 
 func checkBackofficeDir(directory string) error {

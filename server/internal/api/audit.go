@@ -11,8 +11,12 @@ const staffPathPrefix = "/v1/staff/"
 
 // newAuditEvent describes the caller's action on the resource that the request's path names.
 func newAuditEvent(r *http.Request, action domain.AuditAction, resourceID string) domain.AuditEvent {
+	return domain.AuditEvent{AccountID: getAccount(r).ID, Action: action, Resource: getStaffResource(r), ResourceID: resourceID}
+}
+
+func getStaffResource(r *http.Request) string {
 	resource, _, _ := strings.Cut(strings.TrimPrefix(r.URL.Path, staffPathPrefix), "/")
-	return domain.AuditEvent{AccountID: getAccount(r).ID, Action: action, Resource: resource, ResourceID: resourceID}
+	return resource
 }
 
 func (s *Server) listAuditEvents(w http.ResponseWriter, r *http.Request) error {

@@ -63,15 +63,15 @@ func unmarshalJSON(body []byte, target any) error {
 		return err
 	}
 	if typeError, ok := errors.AsType[*json.UnmarshalTypeError](err); ok && typeError.Field != "" {
-		return newMalformedFieldError(typeError.Field)
+		return newMalformedFieldError(typeError.Field, domain.CodeInvalidType)
 	}
 	return errMalformedRequest
 }
 
-func newMalformedFieldError(path string) error {
+func newMalformedFieldError(path string, code domain.Code) error {
 	return &domain.Error{
 		Code:   domain.CodeMalformedRequest,
-		Fields: domain.FieldErrors{path: domain.NewError(domain.CodeInvalidType, nil)},
+		Fields: domain.FieldErrors{path: domain.NewError(code, nil)},
 	}
 }
 

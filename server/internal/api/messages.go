@@ -19,7 +19,7 @@ type message struct {
 
 type messageTable map[domain.Code]message
 
-var messageTables = []messageTable{requestMessages, propertyMessages, imageMessages, accountMessages, datasetMessages, contentMessages}
+var messageTables = []messageTable{requestMessages, propertyMessages, imageMessages, accountMessages, reportMessages, datasetMessages, contentMessages}
 
 func findMessage(code domain.Code) message {
 	for _, table := range messageTables {
@@ -83,4 +83,11 @@ var accountMessages = messageTable{
 	domain.CodeInvalidCredentials: {status: http.StatusUnauthorized, sr: "Погрешна адреса е-поште или лозинка.", en: "Wrong email or password."},
 	domain.CodeLastAdmin:          {status: http.StatusConflict, sr: "Мора остати бар један активан администратор.", en: "At least one enabled admin must remain."},
 	domain.CodeTooManyBytes:       {sr: "Највећи број бајтова је {max}; ћирилично слово заузима два.", en: "Use at most {max} bytes; a Cyrillic letter takes two."},
+}
+
+var reportMessages = messageTable{
+	domain.CodeReportConflict:  {status: http.StatusConflict, sr: "Ранија верзија ове пријаве је већ примљена. Измјене пошаљите као нову пријаву.", en: "An earlier version of this report has already arrived. Send the changes as a new report."},
+	domain.CodeMessageConflict: {status: http.StatusConflict, sr: "Ранија верзија ове поруке је већ примљена. Измјене пошаљите као нову поруку.", en: "An earlier version of this message has already arrived. Send the changes as a new message."},
+	domain.CodeContactRequired: {sr: "Унесите број телефона или адресу е-поште.", en: "Enter a phone number or an email address."},
+	domain.CodeUnknownForm:     {sr: "Ова верзија обрасца не постоји.", en: "This version of the form does not exist."},
 }

@@ -85,7 +85,7 @@ func parsePositiveQuery(r *http.Request, name string, defaultValue, maxValue int
 	}
 	value, err := strconv.Atoi(text)
 	if err != nil {
-		return 0, newMalformedFieldError(name)
+		return 0, newMalformedFieldError(name, domain.CodeInvalidType)
 	}
 	if value < 1 || value > maxValue {
 		return 0, domain.NewFieldError(name, domain.CodeOutOfRange, domain.Params{"min": 1, "max": maxValue})
@@ -108,7 +108,7 @@ func parseBoolQuery(r *http.Request, name string) (*bool, error) {
 	}
 	value, err := strconv.ParseBool(text)
 	if err != nil {
-		return nil, newMalformedFieldError(name)
+		return nil, newMalformedFieldError(name, domain.CodeInvalidType)
 	}
 	return &value, nil
 }

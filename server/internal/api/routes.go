@@ -28,9 +28,21 @@ type route struct {
 // listRoutes returns exactly the operations of openapi.yaml.
 func (s *Server) listRoutes() []route {
 	admins := allowRoles(domain.RoleAdmin)
+	reviewers := allowRoles(domain.RoleTriage, domain.RoleInternalAffairs)
 	return slices.Concat([]route{
 		{pattern: "GET /healthz", access: public, handle: s.getHealth},
 		{pattern: "GET /readyz", access: public, handle: s.getReadiness},
+
+		{pattern: "POST /v1/reports", access: public, handle: s.createReport, timeout: uploadTimeout},
+		{pattern: "GET /v1/report-status", access: public, handle: s.getReportStatus},
+		{pattern: "POST /v1/report-messages", access: public, handle: s.createCitizenMessage},
+
+		{pattern: "GET /v1/staff/reports", access: reviewers, handle: s.listStaffReports},
+		{pattern: "GET /v1/staff/reports/{reference}", access: reviewers, handle: s.getStaffReport},
+		{pattern: "PATCH /v1/staff/reports/{reference}", access: reviewers, handle: s.updateStaffReport},
+		{pattern: "POST /v1/staff/reports/{reference}/messages", access: reviewers, handle: s.createStaffMessage},
+		{pattern: "POST /v1/staff/reports/{reference}/notes", access: reviewers, handle: s.createStaffNote},
+		{pattern: "GET /v1/staff/reports/{reference}/photos/{index}", access: reviewers, handle: s.getStaffReportPhoto},
 
 		{pattern: "POST /v1/staff/sessions", access: public, handle: s.createSession},
 		{pattern: "GET /v1/staff/me", access: allowRoles(domain.Roles...), handle: s.getCurrentAccount},

@@ -7,6 +7,7 @@ import (
 	"time"
 
 	"pozornik/server/internal/config"
+	"pozornik/server/internal/domain"
 	"pozornik/server/internal/filestore"
 	"pozornik/server/internal/postgres"
 	"pozornik/server/internal/responsecache"
@@ -23,13 +24,14 @@ type Dependencies struct {
 
 // Server is the API's http.Handler.
 type Server struct {
-	config   config.Config
-	store    *postgres.Store
-	files    *filestore.Store
-	logger   *slog.Logger
-	now      func() time.Time
-	limiters limiters
-	mux      *http.ServeMux
+	config      config.Config
+	store       *postgres.Store
+	files       *filestore.Store
+	logger      *slog.Logger
+	now         func() time.Time
+	limiters    limiters
+	reportLocks keyedLock[domain.LocalIDHash]
+	mux         *http.ServeMux
 
 	responseCache *responsecache.Cache
 }
