@@ -56,7 +56,7 @@ func ResolveFields(fields []Field, locale Locale) []PublicField {
 	return publicFields
 }
 
-// NormalizeFields returns a copy of fields with normalized text and without empty hints.
+// NormalizeFields returns a copy of fields with normalized text and without blank hints and conditions.
 func NormalizeFields(fields []Field) []Field {
 	normalized := make([]Field, len(fields))
 	for index, field := range fields {
@@ -85,6 +85,9 @@ func (f Field) normalize() Field {
 	normalized.Hint = nil
 	if f.Hint != nil && f.Hint.Normalize() != (LocalizedText{}) {
 		normalized.Hint = new(f.Hint.Normalize())
+	}
+	if f.VisibleWhen != nil && f.VisibleWhen.Field == "" {
+		normalized.VisibleWhen = nil
 	}
 	normalized.Options = nil
 	for _, option := range f.Options {

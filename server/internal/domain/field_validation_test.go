@@ -82,3 +82,7 @@ func TestResolveFields_ConvertsLabelsButNotValues(t *testing.T) {
 
 	assert.Equal(t, []PublicField{{Label: "Oznaka", Hint: "Oznaka", Options: []PublicFieldOption{{Value: "да", Label: "Oznaka"}}}}, actual)
 }
+
+func TestNormalizeFields_DropsBlankCondition(t *testing.T) {
+	assert.Nil(t, NormalizeFields([]Field{{VisibleWhen: &FieldCondition{}}})[0].VisibleWhen)
+}

@@ -1,0 +1,1 @@
+DROP TABLE lookup_rows, violations, invalid_documents, dataset_lists;
