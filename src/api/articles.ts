@@ -1,6 +1,8 @@
 import { hasItems, type ContentResource } from './content';
 import type { Schemas } from './types';
 
+export type Article = Schemas['Article'];
+
 export type ArticleCategory = Schemas['ArticleCategory'];
 
 export const ARTICLE_CATEGORIES = [

@@ -1,3 +1,4 @@
+import { browser } from './browser';
 import { checks } from './checks';
 import { common } from './common';
 import { emergency } from './emergency';
@@ -18,6 +19,7 @@ import { faq } from './faq';
  * A counted string has `_one`, `_few` and `_other` keys, and `_few` exists only in Serbian.
  */
 export const strings = {
+  browser,
   checks,
   common,
   emergency,

@@ -1,1 +1,25 @@
-export const news = {};
+export const news = {
+  title: { sr: 'Вијести', en: 'News' },
+  category_news: { sr: 'Вијести', en: 'News' },
+  category_press_release: { sr: 'Саопштења', en: 'Press releases' },
+  category_announcement: { sr: 'Обавјештења', en: 'Announcements' },
+  category_service_info: { sr: 'Сервисне информације', en: 'Service information' },
+  category_competition: { sr: 'Конкурси и тендери', en: 'Jobs and tenders' },
+  latest: { sr: 'Најновије', en: 'Latest' },
+  seeAll: { sr: 'Све вијести', en: 'See all' },
+  empty: { sr: 'У овој категорији још нема објава.', en: 'No items in this category yet.' },
+  emptyHint: {
+    sr: 'Погледајте другу категорију или провјерите касније.',
+    en: 'Choose another category or check again later.',
+  },
+  refresh: { sr: 'Освјежите', en: 'Refresh' },
+  article: { sr: 'Објава', en: 'Article' },
+  attachments: { sr: 'Прилози', en: 'Attachments' },
+  share: { sr: 'Подијелите', en: 'Share' },
+  shareFailed: { sr: 'Дијељење није успјело', en: 'Sharing did not work' },
+  mediaContacts: { sr: 'Контакти за медије', en: 'Media contacts' },
+  noContacts: { sr: 'Још нема контаката за медије.', en: 'No media contacts yet.' },
+  checkLater: { sr: 'Провјерите поново касније.', en: 'Check again later.' },
+  callContact: { sr: 'Позовите: {{role}}, {{number}}', en: 'Call {{role}}, {{number}}' },
+  mailContact: { sr: 'Пишите: {{role}}, {{email}}', en: 'Email {{role}}, {{email}}' },
+};

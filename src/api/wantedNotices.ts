@@ -1,0 +1,11 @@
+import { hasItems, type ContentResource } from './content';
+import type { Schemas } from './types';
+
+export type WantedNotice = Schemas['WantedNotice'];
+
+/** Both kinds. The detail reads this list too, so one sync removes a resolved notice everywhere. */
+export const wantedNoticesResource: ContentResource<{ items: WantedNotice[] }> = {
+  path: '/wanted-notices',
+  isValid: hasItems,
+  isAlwaysRevalidated: true,
+};
