@@ -1,3 +1,6 @@
+import { HomeScreen } from '../screens/home/HomeScreen';
+import { Tab } from './navigators';
+
 export const registryRoutes = <></>;
 
-export const registryTab = <></>;
+export const registryTab = <Tab.Screen name="Home" component={HomeScreen} />;

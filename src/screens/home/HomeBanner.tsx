@@ -1,0 +1,53 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { SearchField } from '../../components/SearchField';
+import { useAuthorityName } from '../../hooks/useAuthorityName';
+import { createStyles, GUTTER, spacing } from '../../theme';
+import { Skyline } from './Skyline';
+
+/** Half the height of the search field. */
+const SEARCH_OVERLAP = 25;
+
+interface HomeBannerProps {
+  searchText: string;
+  onSearchTextChange: (text: string) => void;
+}
+
+export function HomeBanner({ searchText, onSearchTextChange }: HomeBannerProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const authorityName = useAuthorityName();
+  return (
+    <View>
+      <View style={styles.banner}>
+        <Skyline />
+        <AppText role="heading" variant="title" color="onDark">
+          {t('home.greeting')}
+        </AppText>
+        <AppText color="onDarkSecondary">{authorityName}</AppText>
+      </View>
+      <SearchField
+        label={t('home.search')}
+        value={searchText}
+        onChange={onSearchTextChange}
+        style={styles.search}
+      />
+    </View>
+  );
+}
+
+const useStyles = createStyles(colors => ({
+  banner: {
+    gap: 2,
+    paddingHorizontal: GUTTER,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.lg + SEARCH_OVERLAP,
+    backgroundColor: colors.bannerStart,
+  },
+  search: {
+    marginTop: -SEARCH_OVERLAP,
+    marginHorizontal: GUTTER,
+    boxShadow: `0 4px 14px ${colors.shadow}`,
+  },
+}));

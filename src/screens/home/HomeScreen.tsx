@@ -1,0 +1,101 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useIsRestoring, useQueryClient } from '@tanstack/react-query';
+import { useDeferredValue, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, RefreshControl, View } from 'react-native';
+import { ARTICLES_PATH } from '../../api/articles';
+import { describeRequestError } from '../../components/describeRequestError';
+import { Outcome } from '../../components/Outcome';
+import { ScreenStatusBar } from '../../components/Screen';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { useRegistry } from '../../hooks/useRegistry';
+import { useOverlay } from '../../hooks/useRuntime';
+import { createStyles, GUTTER, spacing, useTheme } from '../../theme';
+import { HomeBanner } from './HomeBanner';
+import type { HomeItem } from './homeItems';
+import { HomeListItem } from './HomeListItem';
+import { HomeTopBar } from './HomeTopBar';
+import { useHomeItems } from './useHomeItems';
+
+const renderItem = ({ item }: { item: HomeItem }) => <HomeListItem item={item} />;
+const getItemKey = (item: HomeItem) => item.key;
+const getItemType = (item: HomeItem) => (item.type === 'services' ? item.line.shape : item.type);
+
+function EmptyHome({ isSearching }: { isSearching: boolean }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View style={styles.empty}>
+      <Outcome
+        icon={isSearching ? 'search' : 'apps'}
+        title={t(isSearching ? 'common.noResults' : 'home.noServices')}
+        explanation={t(isSearching ? 'common.noResultsHint' : 'home.noServicesHint')}
+      />
+    </View>
+  );
+}
+
+export function HomeScreen() {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const queryClient = useQueryClient();
+  const showToast = useOverlay(overlay => overlay.showToast);
+  const { groups, query } = useRegistry();
+  // The bundled registry would otherwise flash before the stored one has been read.
+  const isRestoring = useIsRestoring();
+  const [typedText, setTypedText] = useState('');
+  const searchText = useDeferredValue(typedText.trim());
+  const items = useHomeItems(groups, searchText);
+  const listRef = useRef<FlashListRef<HomeItem>>(null);
+  useScrollToTop(listRef);
+
+  const pullToRefresh = usePullToRefresh(async () => {
+    void queryClient.invalidateQueries({ queryKey: [ARTICLES_PATH] });
+    const { error } = await query.refetch();
+    if (error) {
+      showToast({ text: describeRequestError(error, t).title, isError: true });
+    }
+  });
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      <ScreenStatusBar isOnDark />
+      <HomeTopBar />
+      <View style={styles.body}>
+        <View style={styles.overscroll} />
+        <FlashList
+          ref={listRef}
+          data={isRestoring ? [] : items}
+          renderItem={renderItem}
+          keyExtractor={getItemKey}
+          getItemType={getItemType}
+          maintainVisibleContentPosition={{ disabled: true }}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+          contentContainerStyle={styles.content}
+          refreshControl={<RefreshControl tintColor={colors.onDark} {...pullToRefresh} />}
+          ListHeaderComponent={
+            <HomeBanner searchText={typedText} onSearchTextChange={setTypedText} />
+          }
+          ListEmptyComponent={isRestoring ? null : <EmptyHome isSearching={searchText !== ''} />}
+        />
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createStyles(colors => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  body: { flex: 1 },
+  // iOS reveals this when the list is pulled down, so the banner stays joined to the bar.
+  overscroll: {
+    position: 'absolute',
+    width: '100%',
+    height: '40%',
+    backgroundColor: colors.bannerStart,
+  },
+  content: { flexGrow: 1, paddingBottom: spacing.xl, backgroundColor: colors.background },
+  empty: { paddingHorizontal: GUTTER, paddingTop: spacing.lg },
+}));
