@@ -7,6 +7,7 @@ import (
 
 	"github.com/microcosm-cc/bluemonday"
 	"golang.org/x/net/html"
+	"golang.org/x/text/unicode/norm"
 
 	"pozornik/server/internal/translit"
 )
@@ -41,18 +42,23 @@ func buildHTMLPolicy() *bluemonday.Policy {
 func sanitizeHTML(fragment string) string {
 	var output strings.Builder
 	hasContent := false
-	for token := range tokenizeHTML(htmlPolicy.Sanitize(NormalizeText(fragment))) {
+	for token := range tokenizeHTML(htmlPolicy.Sanitize(fragment)) {
 		// The policy removes a foreign src but keeps its element when that has an alt.
 		if isImage(token) && getImageURL(token) == "" {
 			continue
 		}
-		hasContent = hasContent || isImage(token) || (token.Type == html.TextToken && NormalizeText(token.Data) != "")
+		if token.Type == html.TextToken {
+			// Only text is composed: NFC of the markup would merge a tag's > with a following U+0338.
+			token.Data = norm.NFC.String(token.Data)
+			hasContent = hasContent || NormalizeText(token.Data) != ""
+		}
+		hasContent = hasContent || isImage(token)
 		output.WriteString(token.String())
 	}
 	if !hasContent {
 		return ""
 	}
-	return output.String()
+	return strings.TrimSpace(output.String())
 }
 
 func (f FieldErrors) normalizeRequiredHTML(path string, body *LocalizedText) {
