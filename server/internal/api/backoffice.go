@@ -38,6 +38,6 @@ func (s *Server) serveBackoffice(w http.ResponseWriter, r *http.Request) error {
 		// Vite puts a hash of the content in these names.
 		header.Set("Cache-Control", "public, max-age=31536000, immutable")
 	}
-	http.ServeFileFS(w, r, files, name)
+	http.StripPrefix(backofficePrefix, http.FileServerFS(files)).ServeHTTP(w, r)
 	return nil
 }

@@ -37,7 +37,7 @@ func (s *Server) uploadFile(w http.ResponseWriter, r *http.Request) error {
 	if err != nil {
 		return err
 	}
-	defer upload.Close()
+	defer func() { _ = upload.Close() }()
 	fileType, err := filestore.DetectFileType(upload)
 	if err != nil {
 		return err
