@@ -5,10 +5,15 @@ import { TEST_PASSWORD, testAccounts } from '../fixtures/accounts';
 import { REPOSITORY_DIRECTORY } from '../paths';
 import { seedInstallation } from '../seed/seedInstallation';
 import { startCameraServer } from '../stack/cameraServer';
-import { createDatabase, getDatabaseName, queryCluster } from '../stack/database';
+import { createDatabase, getDatabaseName, queryCluster, queryDatabase } from '../stack/database';
 import { formatLoopbackUrl, LOOPBACK_HOST } from '../stack/httpServer';
 import { checkGo, checkNode, checkPostgres, throwWithPostgresRemedy } from '../stack/prerequisites';
-import { buildServerBinary, getRequiredSettings, type Installation } from '../stack/serverProcess';
+import {
+  buildServerBinary,
+  getRequiredSettings,
+  runServerCommand,
+  type Installation,
+} from '../stack/serverProcess';
 import { BACK_OFFICE_VITE_CONFIG } from '../stack/webBuilds';
 import {
   API_URL,
@@ -32,9 +37,26 @@ async function findDatabaseOid(name: string): Promise<number | undefined> {
   return row?.oid;
 }
 
+/** True for a database that someone else set up, which must not receive published passwords. */
+async function hasOnlyOtherAccounts(installation: Installation): Promise<boolean> {
+  await runServerCommand(installation, ['migrate']);
+  const [row] = await queryDatabase<{ result: boolean | null }>(
+    installation.databaseUrl,
+    'SELECT bool_and(email <> $1) AS result FROM accounts',
+    [testAccounts.all.email],
+  );
+  return row?.result === true;
+}
+
 async function seedOnce(installation: Installation, databaseName: string, cameraUrl: string) {
   const markerPath = path.join(STATE_DIRECTORY, `seeded-${await findDatabaseOid(databaseName)}`);
   if (existsSync(markerPath)) return;
+  if (await hasOnlyOtherAccounts(installation)) {
+    console.log(
+      `${databaseName} has staff accounts of its own: no demo data or test login is added.`,
+    );
+    return;
+  }
   console.log(`Loading demo data into ${databaseName}...`);
   await seedInstallation(installation, cameraUrl);
   await writeFile(markerPath, '');

@@ -48,18 +48,26 @@ export async function connectToDatabase(databaseUrl: string): Promise<Client> {
   return client;
 }
 
-/** Queries the maintenance database of the PostgreSQL server that `databaseUrl` addresses. */
-export async function queryCluster<Row extends QueryResultRow>(
+export async function queryDatabase<Row extends QueryResultRow>(
   databaseUrl: string,
   sql: string,
   values?: unknown[],
 ): Promise<Row[]> {
-  const client = await connectToDatabase(replaceDatabaseName(databaseUrl, MAINTENANCE_DATABASE));
+  const client = await connectToDatabase(databaseUrl);
   try {
     return (await client.query<Row>(sql, values)).rows;
   } finally {
     await client.end();
   }
+}
+
+/** Queries the maintenance database of the PostgreSQL server that `databaseUrl` addresses. */
+export function queryCluster<Row extends QueryResultRow>(
+  databaseUrl: string,
+  sql: string,
+  values?: unknown[],
+): Promise<Row[]> {
+  return queryDatabase<Row>(replaceDatabaseName(databaseUrl, MAINTENANCE_DATABASE), sql, values);
 }
 
 export async function createDatabase(databaseUrl: string, templateName = 'template0') {
