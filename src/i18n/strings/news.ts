@@ -13,6 +13,7 @@ export const news = {
     en: 'Choose another category or check again later.',
   },
   refresh: { sr: 'Освјежите', en: 'Refresh' },
+  browse: { sr: 'Погледајте вијести', en: 'Browse the news' },
   article: { sr: 'Објава', en: 'Article' },
   attachments: { sr: 'Прилози', en: 'Attachments' },
   share: { sr: 'Подијелите', en: 'Share' },

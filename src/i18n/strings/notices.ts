@@ -1,1 +1,28 @@
-export const notices = {};
+export const notices = {
+  title: { sr: 'Потраге и потјернице', en: 'Wanted notices' },
+  tab_missing: { sr: 'Нестала лица', en: 'Missing persons' },
+  tab_international: { sr: 'Међународне потјернице', en: 'International warrants' },
+  kind_missing: { sr: 'Нестало лице', en: 'Missing person' },
+  kind_international: { sr: 'Међународна потјерница', en: 'International warrant' },
+  empty: { sr: 'Нема активних објава', en: 'No active notices' },
+  emptyHint_missing: {
+    sr: 'Овдје се објављују потраге за несталим лицима.',
+    en: 'Searches for missing persons are published here.',
+  },
+  emptyHint_international: {
+    sr: 'Овдје се објављују међународне потјернице.',
+    en: 'International warrants are published here.',
+  },
+  ageRange: { sr: '{{min}}–{{max}} год.', en: 'Age {{min}}–{{max}}' },
+  ageUnderOne: { sr: 'Мање од годину дана', en: 'Under one year old' },
+  photo: { sr: 'Фотографија: {{name}}', en: 'Photo of {{name}}' },
+  lastSeen: { sr: 'Посљедње виђење', en: 'Last seen' },
+  description: { sr: 'Опис', en: 'Description' },
+  birthYear: { sr: 'Година рођења', en: 'Year of birth' },
+  issuedAt: { sr: 'Датум објаве', en: 'Date of notice' },
+  callPolice: { sr: 'Позовите полицију', en: 'Call police' },
+  reportInformation: { sr: 'Пријавите сазнања', en: 'Report information' },
+  inactive: { sr: 'Ова објава више није активна', en: 'This notice is no longer active' },
+  inactiveHint: { sr: 'Полиција ју је повукла.', en: 'The police have withdrawn it.' },
+  showActive: { sr: 'Погледајте активне објаве', en: 'See active notices' },
+};
