@@ -7,11 +7,11 @@ export type Answers = Record<string, string | boolean>;
 
 type RawAnswers = Record<string, unknown>;
 
-export function getEmptyAnswer(field: Field): string | boolean {
+function getEmptyAnswer(field: Field): string | boolean {
   return FIELD_TYPES[field.type].control === 'switch' ? false : '';
 }
 
-/** A field may be named `constructor`, which every object inherits. */
+/** Ignores the properties that every object inherits. */
 function readAnswer(field: Field, answers: RawAnswers): unknown {
   return Object.hasOwn(answers, field.name) ? answers[field.name] : undefined;
 }

@@ -2,9 +2,12 @@ import * as v from 'valibot';
 import { FIELD_TYPES, type Field } from './fieldTypes';
 import { patternSchema } from './pattern';
 
+/** react-hook-form ignores a value with one of these names. */
+const RESERVED_NAMES = ['constructor', 'prototype'];
+
 const fieldSchema = v.pipe(
   v.object({
-    name: v.pipe(v.string(), v.regex(/^[a-z][a-z0-9_]*$/)),
+    name: v.pipe(v.string(), v.regex(/^[a-z][a-z0-9_]*$/), v.notValues(RESERVED_NAMES)),
     type: v.picklist(Object.keys(FIELD_TYPES) as Field['type'][]),
     label: v.string(),
     hint: v.optional(v.string()),

@@ -38,8 +38,12 @@ function getKindRoute<Kind extends KindName>(service: ServiceOfKind<Kind>): Serv
   return SERVICE_KINDS[service.kind].getRoute(service);
 }
 
+export function isAvailable(service: Service): service is ServiceOfKind<KindName> {
+  return service.kind !== 'unsupported' && !service.isPaused;
+}
+
 export function getServiceRoute(service: Service): ServiceRoute {
-  return service.kind === 'unsupported' || service.isPaused
-    ? { name: 'ServiceUnavailable', params: { serviceId: service.id } }
-    : getKindRoute(service);
+  return isAvailable(service)
+    ? getKindRoute(service)
+    : { name: 'ServiceUnavailable', params: { serviceId: service.id } };
 }

@@ -6,7 +6,6 @@ export const home = {
   search: { sr: 'Претражите услуге и одговоре', en: 'Search services and answers' },
   matchingServices: { sr: 'Услуге', en: 'Services' },
   matchingAnswers: { sr: 'Одговори', en: 'Answers' },
-  resultCount: { sr: 'Број резултата: {{total}}', en: 'Results: {{total}}' },
   paused: { sr: 'Паузирано', en: 'Paused' },
   needsUpdate: { sr: 'Ажурирајте', en: 'Update' },
   noServices: { sr: 'Тренутно нема услуга', en: 'No services right now' },

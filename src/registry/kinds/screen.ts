@@ -18,13 +18,13 @@ const SCREEN_ROUTES: Record<Schemas['ScreenName'], GetRoute> = {
   corruption_report: () => ({ name: 'CorruptionReport' }),
   feedback: () => ({ name: 'Feedback' }),
   my_reports: () => ({ name: 'MyReports' }),
-  articles: ({ category }) => ({ name: 'News', params: { category } }),
+  articles: ({ category }) => ({ name: 'Tabs', params: { screen: 'News', params: { category } } }),
   media_contacts: () => ({ name: 'MediaContacts' }),
   wanted_notices: ({ kind }) => ({ name: 'WantedNotices', params: { kind } }),
   faq: () => ({ name: 'Faq' }),
   live_view: () => ({ name: 'LiveView' }),
-  units: ({ type }) => ({ name: 'Units', params: { type } }),
-  emergency: () => ({ name: 'Emergency' }),
+  units: ({ type }) => ({ name: 'Tabs', params: { screen: 'Units', params: { type } } }),
+  emergency: () => ({ name: 'Tabs', params: { screen: 'Emergency' } }),
   sms_services: () => ({ name: 'SmsServices' }),
 };
 

@@ -1,14 +1,12 @@
 import type * as v from 'valibot';
-import type { StackParamList, TabParamList } from '../../navigation/types';
+import type { StackParamList } from '../../navigation/types';
 
-type ParamList = StackParamList & TabParamList;
-
-/** A stack screen or a tab, with the parameters that it takes. */
+/** A screen of the root stack, with the parameters that it takes. */
 export type ServiceRoute = {
-  [Name in keyof ParamList]: undefined extends ParamList[Name]
-    ? { name: Name; params?: ParamList[Name] }
-    : { name: Name; params: ParamList[Name] };
-}[keyof ParamList];
+  [Name in keyof StackParamList]: undefined extends StackParamList[Name]
+    ? { name: Name; params?: StackParamList[Name] }
+    : { name: Name; params: StackParamList[Name] };
+}[keyof StackParamList];
 
 export interface ServiceKind<Config> {
   /** A service whose `config` this refuses asks for a newer app. */

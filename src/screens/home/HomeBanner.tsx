@@ -4,6 +4,7 @@ import { AppText } from '../../components/AppText';
 import { SearchField } from '../../components/SearchField';
 import { useAuthorityName } from '../../hooks/useAuthorityName';
 import { createStyles, GUTTER, spacing } from '../../theme';
+import { ReportsHomeNotice } from '../reports/ReportsHomeNotice';
 import { Skyline } from './Skyline';
 
 /** Half the height of the search field. */
@@ -19,7 +20,7 @@ export function HomeBanner({ searchText, onSearchTextChange }: HomeBannerProps) 
   const styles = useStyles();
   const authorityName = useAuthorityName();
   return (
-    <View>
+    <View style={styles.header}>
       <View style={styles.banner}>
         <Skyline />
         <AppText role="heading" variant="title" color="onDark">
@@ -27,17 +28,21 @@ export function HomeBanner({ searchText, onSearchTextChange }: HomeBannerProps) 
         </AppText>
         <AppText color="onDarkSecondary">{authorityName}</AppText>
       </View>
-      <SearchField
-        label={t('home.search')}
-        value={searchText}
-        onChange={onSearchTextChange}
-        style={styles.search}
-      />
+      <View style={styles.overlap}>
+        <SearchField
+          label={t('home.search')}
+          value={searchText}
+          onChange={onSearchTextChange}
+          style={styles.search}
+        />
+        {searchText === '' && <ReportsHomeNotice />}
+      </View>
     </View>
   );
 }
 
 const useStyles = createStyles(colors => ({
+  header: { paddingBottom: spacing.md },
   banner: {
     gap: 2,
     paddingHorizontal: GUTTER,
@@ -45,9 +50,8 @@ const useStyles = createStyles(colors => ({
     paddingBottom: spacing.lg + SEARCH_OVERLAP,
     backgroundColor: colors.bannerStart,
   },
+  overlap: { gap: spacing.md, marginTop: -SEARCH_OVERLAP, paddingHorizontal: GUTTER },
   search: {
-    marginTop: -SEARCH_OVERLAP,
-    marginHorizontal: GUTTER,
     boxShadow: `0 4px 14px ${colors.shadow}`,
   },
 }));

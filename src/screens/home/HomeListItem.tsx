@@ -5,6 +5,7 @@ import { RowCardSlice } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { SectionTitle } from '../../components/SectionTitle';
 import { GUTTER, spacing } from '../../theme';
+import { LatestArticles } from '../news/LatestArticles';
 import type { HomeItem } from './homeItems';
 import { ServiceGridLine } from './ServiceGridLine';
 
@@ -29,7 +30,7 @@ export function HomeListItem({ item }: { item: HomeItem }) {
       );
     case 'answer':
       return (
-        <View style={[styles.gutter, item.index === 0 && styles.spaced]}>
+        <View style={[styles.gutter, item.index === item.answerCount - 1 && styles.spaced]}>
           <RowCardSlice index={item.index} rowCount={item.answerCount}>
             <ListRow
               title={item.faqItem.question}
@@ -40,11 +41,18 @@ export function HomeListItem({ item }: { item: HomeItem }) {
         </View>
       );
     case 'articles':
-      return null;
+      // The gap to the empty view exists only while the carousel renders something.
+      return (
+        <View style={[styles.gutter, styles.articles]}>
+          <LatestArticles />
+          <View />
+        </View>
+      );
   }
 }
 
 const styles = StyleSheet.create({
   gutter: { paddingHorizontal: GUTTER },
-  spaced: { paddingTop: spacing.md },
+  spaced: { paddingBottom: spacing.md },
+  articles: { gap: spacing.md },
 });

@@ -96,6 +96,6 @@ const useStyles = createStyles(colors => ({
     height: '40%',
     backgroundColor: colors.bannerStart,
   },
-  content: { flexGrow: 1, paddingBottom: spacing.xl, backgroundColor: colors.background },
+  content: { flexGrow: 1, paddingBottom: spacing.md, backgroundColor: colors.background },
   empty: { paddingHorizontal: GUTTER, paddingTop: spacing.lg },
 }));

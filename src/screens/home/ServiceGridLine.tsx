@@ -8,6 +8,7 @@ export function ServiceGridLine({ line }: { line: GridLine }) {
   const { shape, services, columnCount, lineIndex, lineCount } = line;
   const styles = useStyles();
   const isFirst = lineIndex === 0;
+  const isLast = lineIndex === lineCount - 1;
   // Keyed by column, so that a recycled line updates its cells instead of remounting them.
   const cells = services.map((service, column) => (
     <ServiceCell key={column} service={service} shape={shape} />
@@ -15,7 +16,7 @@ export function ServiceGridLine({ line }: { line: GridLine }) {
 
   if (shape === 'row') {
     return (
-      <View style={isFirst && styles.spaced}>
+      <View style={isLast && styles.spaced}>
         <RowCardSlice index={lineIndex} rowCount={lineCount}>
           {cells}
         </RowCardSlice>
@@ -23,7 +24,6 @@ export function ServiceGridLine({ line }: { line: GridLine }) {
     );
   }
   if (shape === 'tile') {
-    const isLast = lineIndex === lineCount - 1;
     return (
       <View style={[styles.tiles, isFirst && styles.firstTiles, isLast && styles.lastTiles]}>
         <View style={[styles.columns, { width: `${(100 * services.length) / columnCount}%` }]}>
@@ -36,7 +36,7 @@ export function ServiceGridLine({ line }: { line: GridLine }) {
 }
 
 const useStyles = createStyles(colors => ({
-  spaced: { marginTop: spacing.md },
+  spaced: { marginBottom: spacing.md },
   columns: { flexDirection: 'row' },
   cards: { gap: spacing.md },
   tiles: {
@@ -46,10 +46,13 @@ const useStyles = createStyles(colors => ({
     backgroundColor: colors.surface,
   },
   firstTiles: {
-    marginTop: spacing.md,
     paddingTop: spacing.lg,
     borderTopLeftRadius: radius.card,
     borderTopRightRadius: radius.card,
   },
-  lastTiles: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
+  lastTiles: {
+    marginBottom: spacing.md,
+    borderBottomLeftRadius: radius.card,
+    borderBottomRightRadius: radius.card,
+  },
 }));

@@ -1,36 +1,54 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
+import { useFaq } from '../../hooks/useFaq';
 import { useDevice } from '../../hooks/useRuntime';
+import { createServiceSearch } from '../../registry/searchServices';
 import type { ServiceGroup } from '../../registry/service';
 import { createSearch } from '../../utils/search';
-import { buildGroupItems, buildServiceResultItems, type HomeItem } from './homeItems';
+import { getFaqSearchText } from '../faq/faqSearch';
+import {
+  buildAnswerResultItems,
+  buildGroupItems,
+  buildServiceResultItems,
+  type HomeItem,
+} from './homeItems';
 
-function createServiceSearch(groups: ServiceGroup[]) {
-  const entries = groups.flatMap(group => group.services.map(service => ({ group, service })));
-  const searchEntries = createSearch(
-    entries,
-    ({ group, service }) => `${service.title} ${service.description ?? ''} ${group.title}`,
+/** Null while `searchText` is empty. The indexes are built at the first keystroke, not at launch. */
+function useSearchItems(groups: ServiceGroup[], searchText: string): HomeItem[] | null {
+  const { t } = useTranslation();
+  const faqItems = useFaq().data?.items;
+  const isSearching = searchText !== '';
+  const indexes = useMemo(
+    () =>
+      isSearching && {
+        searchServices: createServiceSearch(groups),
+        searchAnswers: createSearch(faqItems ?? [], getFaqSearchText),
+      },
+    [isSearching, groups, faqItems],
   );
-  return (searchText: string) => searchEntries(searchText).map(entry => entry.service);
+  return useMemo(
+    () =>
+      indexes
+        ? [
+            ...buildServiceResultItems(
+              t('home.matchingServices'),
+              indexes.searchServices(searchText),
+            ),
+            ...buildAnswerResultItems(t('home.matchingAnswers'), indexes.searchAnswers(searchText)),
+          ]
+        : null,
+    [indexes, searchText, t],
+  );
 }
 
-/** Lists the groups, or what matches `searchText` when that is not empty. */
+/** Lists the groups, or the services and FAQ answers that match `searchText` when it is not empty. */
 export function useHomeItems(groups: ServiceGroup[], searchText: string): HomeItem[] {
-  const { t } = useTranslation();
   const { width } = useWindowDimensions();
   const fontScale = useDevice().display.getFontScale();
   const groupItems = useMemo(
     () => buildGroupItems(groups, { width, fontScale }),
     [groups, width, fontScale],
   );
-  const searchServices = useMemo(() => createServiceSearch(groups), [groups]);
-
-  return useMemo(
-    () =>
-      searchText === ''
-        ? groupItems
-        : buildServiceResultItems(t('home.matchingServices'), searchServices(searchText)),
-    [groupItems, searchServices, searchText, t],
-  );
+  return useSearchItems(groups, searchText) ?? groupItems;
 }
