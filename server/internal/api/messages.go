@@ -77,6 +77,7 @@ var imageMessages = messageTable{
 	domain.CodeHEICImage:        {sr: "Формат HEIC није подржан. Сачувајте слику као JPEG или PNG.", en: "HEIC images are not supported. Save the image as JPEG or PNG."},
 	domain.CodeCorruptImage:     {sr: "Слика је оштећена и не може се отворити.", en: "The image is damaged and cannot be opened."},
 	domain.CodeTooManyPixels:    {status: http.StatusRequestEntityTooLarge, sr: "Слика има више од {max} мегапиксела.", en: "The image has more than {max} megapixels."},
+	domain.CodeImageEdgeTooLong: {status: http.StatusRequestEntityTooLarge, sr: "Ширина или висина слике прелази {max} пиксела.", en: "The image is over {max} pixels wide or high."},
 }
 
 var accountMessages = messageTable{

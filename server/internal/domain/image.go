@@ -4,6 +4,8 @@ package domain
 const (
 	MaxImageBytes  = 10 << 20
 	MaxImagePixels = 50_000_000
+	// MaxImageEdge is JPEG's own limit. A wider PNG would need row buffers as large as the image.
+	MaxImageEdge = 65_535
 )
 
 // Codes of an uploaded image.
@@ -11,7 +13,8 @@ const (
 	CodeUnsupportedImage Code = "unsupported_image"
 	CodeHEICImage        Code = "heic_image"
 	CodeCorruptImage     Code = "corrupt_image"
-	CodeTooManyPixels    Code = "too_many_pixels" // Params: max, in megapixels.
+	CodeTooManyPixels    Code = "too_many_pixels"     // Params: max, in megapixels.
+	CodeImageEdgeTooLong Code = "image_edge_too_long" // Params: max.
 )
 
 // NewTooLargeError returns the failure of input that is longer than maxBytes.

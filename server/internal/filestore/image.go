@@ -21,9 +21,13 @@ const (
 	jpegQuality          = 85
 	sniffByteCount       = 512
 	maxConcurrentDecodes = 4
+	// maxJPEGScanCount bounds decoding time: a scan of a few bytes costs a pass over all pixels.
+	// Encoders write about ten.
+	maxJPEGScanCount = 500
 )
 
 var (
+	errCorruptImage = domain.NewError(domain.CodeCorruptImage, nil)
 	imageExtensions = map[string]string{"image/jpeg": ".jpg", "image/png": ".png"}
 	heicPattern     = regexp.MustCompile(`^(?s:.{4})ftyp(?:hei[cmsx]|hev[cx]|m[is]f1)`)
 )
@@ -52,9 +56,12 @@ func InspectImage(source io.ReadSeeker) (ImageInfo, error) {
 	}
 	size, _, err := image.DecodeConfig(source)
 	if err != nil || size.Width == 0 || size.Height == 0 {
-		return ImageInfo{}, domain.NewError(domain.CodeCorruptImage, nil)
+		return ImageInfo{}, errCorruptImage
 	}
-	if size.Width > domain.MaxImagePixels/size.Height {
+	if max(size.Width, size.Height) > domain.MaxImageEdge {
+		return ImageInfo{}, domain.NewError(domain.CodeImageEdgeTooLong, domain.Params{"max": domain.MaxImageEdge})
+	}
+	if size.Width*size.Height > domain.MaxImagePixels {
 		return ImageInfo{}, domain.NewError(domain.CodeTooManyPixels, domain.Params{"max": domain.MaxImagePixels / 1_000_000})
 	}
 	_, err = source.Seek(0, io.SeekStart)
@@ -74,15 +81,18 @@ func (s *Store) ReencodeImage(ctx context.Context, source io.ReadSeeker, maxEdge
 	}
 	defer s.decodedPixels.Release(weight)
 
-	header, err := readHeader(source, maxMetadataBytes)
+	file, err := readHeader(source, domain.MaxImageBytes)
 	if err != nil {
 		return nil, err
 	}
+	if info.ContentType == "image/jpeg" && bytes.Count(file, []byte{markerPrefix, markerStartOfScan}) > maxJPEGScanCount {
+		return nil, errCorruptImage
+	}
 	decoded, _, err := image.Decode(source)
 	if err != nil {
-		return nil, domain.NewError(domain.CodeCorruptImage, nil)
+		return nil, errCorruptImage
 	}
-	upright := applyOrientation(scaleDown(decoded, maxEdge), parseOrientation(header))
+	upright := applyOrientation(scaleDown(decoded, maxEdge), parseOrientation(file))
 	var encoded bytes.Buffer
 	if err := jpeg.Encode(&encoded, upright, &jpeg.Options{Quality: jpegQuality}); err != nil {
 		return nil, fmt.Errorf("encode JPEG: %w", err)
@@ -104,10 +114,10 @@ func readHeader(source io.ReadSeeker, maxBytes int64) ([]byte, error) {
 // most halves per step: a larger bilinear step skips pixels, and the kernel scalers allocate
 // hundreds of megabytes for a large image.
 func scaleDown(source image.Image, maxEdge int) *image.RGBA {
-	for {
-		size := source.Bounds().Size()
-		edge := max(size.X, size.Y)
-		nextEdge := min(edge, max(maxEdge, edge/2))
+	size := source.Bounds().Size()
+	edge := max(size.X, size.Y)
+	for nextEdge := edge; ; {
+		nextEdge = min(nextEdge, max(maxEdge, nextEdge/2))
 		scaled := image.NewRGBA(image.Rect(0, 0, max(1, size.X*nextEdge/edge), max(1, size.Y*nextEdge/edge)))
 		draw.Draw(scaled, scaled.Bounds(), image.White, image.Point{}, draw.Src)
 		draw.ApproxBiLinear.Scale(scaled, scaled.Bounds(), source, source.Bounds(), draw.Over, nil)

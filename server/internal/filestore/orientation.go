@@ -10,9 +10,6 @@ import (
 )
 
 const (
-	// maxMetadataBytes is how far into a JPEG its EXIF segment is looked for.
-	maxMetadataBytes = 256 << 10
-
 	markerPrefix      = 0xFF
 	markerStartOfScan = 0xDA
 	markerAPP1        = 0xE1
