@@ -8,8 +8,11 @@ import { createI18n } from './i18n/createI18n';
 import { LANGUAGE_TAGS } from './i18n/language';
 import type { PushServiceFactory } from './push/pushService';
 import { syncPushTopics } from './push/syncPushTopics';
+import { startReportQueue } from './reports/reportQueue';
+import { syncReviews } from './reports/reportReview';
 import { loadDeviceStateStore, watchDeviceState } from './stores/deviceStateStore';
 import { createOverlayStore } from './stores/overlayStore';
+import { loadReportsStore } from './stores/reportsStore';
 import { loadSettingsStore } from './stores/settingsStore';
 
 /** What an entry point hands to `App`. */
@@ -21,9 +24,10 @@ export interface AppDependencies {
 
 /** Builds the clients and stores from the phone's storage. It makes no request. */
 export async function loadRuntime({ device, config, createPushService }: AppDependencies) {
-  const [settingsStore, deviceStateStore] = await Promise.all([
+  const [settingsStore, deviceStateStore, reportsStore] = await Promise.all([
     loadSettingsStore(device),
     loadDeviceStateStore(device),
+    loadReportsStore(device),
   ]);
   const apiClient = createApiClient({
     apiUrl: config.apiUrl,
@@ -36,6 +40,7 @@ export async function loadRuntime({ device, config, createPushService }: AppDepe
     apiClient,
     settingsStore,
     deviceStateStore,
+    reportsStore,
     overlayStore: createOverlayStore(),
     queryClient: createQueryClient(),
     persistOptions: createPersistOptions(device.storage),
@@ -72,6 +77,8 @@ export function startRuntime(runtime: Runtime): Unsubscribe {
     watchDeviceState(runtime.device, runtime.deviceStateStore),
     syncLanguage(runtime),
     syncQueryTriggers(runtime),
+    startReportQueue({ ...runtime, photoStorage: runtime.device.photoStorage }),
+    syncReviews(runtime),
     syncPushTopics(runtime.pushService, runtime.settingsStore, runtime.deviceStateStore),
   ];
   return () => stopFunctions.forEach(stop => stop());

@@ -1,1 +1,177 @@
-export const reports = {};
+export const reports = {
+  myReports: { sr: 'Моје пријаве', en: 'My reports' },
+  emptyTitle: { sr: 'Још немате пријава', en: 'No reports yet' },
+  emptyHint: {
+    sr: 'Овдје ћете видјети своје нацрте, послате пријаве и одговоре полиције.',
+    en: 'Your drafts, sent reports and replies from the police will appear here.',
+  },
+  unreadable: {
+    sr: 'Неке сачуване пријаве се не могу отворити. Нису обрисане: ажурирајте или поново покрените апликацију.',
+    en: 'Some saved reports cannot be opened. They were not deleted: update or restart the app.',
+  },
+  refreshFailed: { sr: 'Провјера одговора није успјела.', en: 'Could not check for replies.' },
+
+  kind_crime: { sr: 'Кривично дјело', en: 'Crime report' },
+  kind_corruption: { sr: 'Пријава корупције', en: 'Corruption report' },
+  kind_feedback: { sr: 'Похвала или притужба', en: 'Praise or complaint' },
+  kind_service: { sr: 'Образац', en: 'Form' },
+  subkind_officer_conduct: { sr: 'Поступање службеника', en: 'Officer conduct' },
+  subkind_procurement: { sr: 'Јавне набавке', en: 'Procurement' },
+  subkind_other: { sr: 'Друго', en: 'Other' },
+  subkind_praise: { sr: 'Похвала', en: 'Praise' },
+  subkind_complaint: { sr: 'Притужба', en: 'Complaint' },
+  anonymous: { sr: 'Анонимно', en: 'Anonymous' },
+  photoCount_one: { sr: '{{count}} фотографија', en: '{{count}} photo' },
+  photoCount_few: { sr: '{{count}} фотографије', en: '{{count}} photos' },
+  photoCount_other: { sr: '{{count}} фотографија', en: '{{count}} photos' },
+
+  status_draft: { sr: 'Нацрт', en: 'Draft' },
+  status_queued: { sr: 'На чекању', en: 'Queued' },
+  status_sending: { sr: 'Шаље се', en: 'Sending' },
+  status_sent: { sr: 'Послато', en: 'Sent' },
+  status_failed: { sr: 'Није успјело', en: 'Failed' },
+  status_received: { sr: 'Примљено', en: 'Received' },
+  status_in_review: { sr: 'У обради', en: 'In review' },
+  status_closed: { sr: 'Затворено', en: 'Closed' },
+  status_new_reply: { sr: 'Нов одговор', en: 'New reply' },
+  status_unsent_reply: { sr: 'Непослат одговор', en: 'Unsent reply' },
+
+  sendingTitle: { sr: 'Слање пријаве', en: 'Sending your report' },
+  sendingHint: {
+    sr: 'Оставите апликацију отворену док се слање не заврши.',
+    en: 'Keep the app open until it is sent.',
+  },
+  uploadProgress: { sr: 'Напредак слања', en: 'Upload progress' },
+  uploadPercent: { sr: 'Послато {{percent}}%', en: '{{percent}}% uploaded' },
+  awaitingConfirmation: { sr: 'Чека се потврда…', en: 'Waiting for confirmation…' },
+  sentTitle: { sr: 'Пријава је послата', en: 'Report sent' },
+  sentHint: {
+    sr: 'Наведите овај број ако се обратите полицији у вези са њом.',
+    en: 'Quote this code if you contact the police about it.',
+  },
+  sentAnonymouslyHint: {
+    sr: 'Послата је анонимно. Наведите овај број ако се обратите полицији у вези са њом.',
+    en: 'It was sent anonymously. Quote this code if you contact the police about it.',
+  },
+  earlierVersionTitle: {
+    sr: 'Полиција већ има ранију верзију',
+    en: 'The police already have the earlier version',
+  },
+  earlierVersionHint: {
+    sr: 'Стигла је прије ваших измјена, па оне нису додате. Измијењени текст је сачуван и можете га послати као одговор.',
+    en: 'It arrived before your changes, so they were not added. Your edited text is kept, and you can send it as a reply.',
+  },
+  editedVersion: { sr: 'Ваша измијењена верзија', en: 'Your edited version' },
+  queuedTitle: { sr: 'Пријава је на чекању', en: 'Report queued' },
+  queuedHint: {
+    sr: 'Полиција је још нема. Сачувана је на овом телефону и шаље се када је апликација отворена и на мрежи.',
+    en: 'The police do not have it yet. It is saved on this phone and is sent when the app is open and online.',
+  },
+  queuedUnconfirmedHint: {
+    sr: 'Полиција још није потврдила пријем. Сачувана је на овом телефону и шаље се поново када је апликација отворена и на мрежи.',
+    en: 'The police have not confirmed it yet. It is saved on this phone and is sent again when the app is open and online.',
+  },
+  rateLimitedHint: {
+    sr: 'Полиција је још нема. Сачувана је и шаље се послије {{time}}, када је апликација отворена.',
+    en: 'The police do not have it yet. It is saved, and is sent after {{time}} when the app is open.',
+  },
+  unconfirmedTitle: { sr: 'Пријем није потврђен', en: 'Delivery not confirmed' },
+  unconfirmedHint: {
+    sr: 'Ако поновите, пријава неће стићи двапут.',
+    en: 'Retrying will not send it twice.',
+  },
+  photoMissingTitle: { sr: 'Недостаје фотографија', en: 'A photo is missing' },
+  photoMissingHint: {
+    sr: 'Више није на овом телефону. Уклоните је из пријаве или је додајте поново.',
+    en: 'It is no longer on this phone. Remove it from the report, or add it again.',
+  },
+  rejectedTitle: { sr: 'Пријава није прихваћена', en: 'Report not accepted' },
+  queuedNotice: {
+    sr: 'Полиција још нема вашу пријаву на чекању. Шаље се док је апликација отворена и на мрежи.',
+    en: 'The police do not have your queued report yet. It is sent while the app is open and online.',
+  },
+
+  reference: { sr: 'Број пријаве', en: 'Reference code' },
+  copyReference: { sr: 'Копирајте број пријаве', en: 'Copy reference code' },
+  nextReview: { sr: 'Службеник је разматра', en: 'An officer reviews it' },
+  nextReviewHint: { sr: 'Пратите је у Мојим пријавама', en: 'Follow it under My reports' },
+  nextReply: { sr: 'Евентуални одговор стиже у апликацију', en: 'Any reply appears in the app' },
+  nextReplyHint: { sr: 'И када је пријава анонимна', en: 'Even when the report is anonymous' },
+  done: { sr: 'Готово', en: 'Done' },
+  viewReport: { sr: 'Погледајте пријаву', en: 'View my report' },
+  edit: { sr: 'Измијените', en: 'Edit' },
+
+  delete: { sr: 'Обришите', en: 'Delete' },
+  deleteReport: { sr: 'Обришите пријаву', en: 'Delete report' },
+  deleteTitle: { sr: 'Обрисати са овог телефона?', en: 'Delete from this phone?' },
+  deleteUnsent: {
+    sr: 'Пријава није послата полицији. Брисање се не може поништити.',
+    en: 'It was not sent to the police. This cannot be undone.',
+  },
+  deleteAttempted: {
+    sr: 'Слање је већ покушано, па је полиција можда има. Брисањем је не повлачите.',
+    en: 'Sending was already tried, so the police may have it. Deleting does not withdraw it.',
+  },
+  deleteSent: {
+    sr: 'Полиција задржава пријаву. Њене одговоре више нећете моћи читати.',
+    en: 'The police keep the report. You will no longer be able to read its replies.',
+  },
+  deleted: { sr: 'Обрисано', en: 'Deleted' },
+  deleteFailed: {
+    sr: 'Пријава се сада не може обрисати.',
+    en: 'The report cannot be deleted right now.',
+  },
+
+  unsentReport: { sr: 'Ваша пријава', en: 'Your report' },
+  position: { sr: 'Локација', en: 'Location' },
+  place: { sr: 'Мјесто', en: 'Place' },
+  eventTime: { sr: 'Вријеме', en: 'Time' },
+  unit: { sr: 'Управа или станица', en: 'Police unit' },
+  wantedNotice: { sr: 'Потрага', en: 'Wanted notice' },
+  linked: { sr: 'Повезано', en: 'Linked' },
+  yes: { sr: 'Да', en: 'Yes' },
+  no: { sr: 'Не', en: 'No' },
+
+  progress: { sr: 'Ток', en: 'Progress' },
+  stepPending: { sr: 'још није', en: 'not yet' },
+  messages: { sr: 'Поруке', en: 'Messages' },
+  noMessages: {
+    sr: 'Још нема порука. Ако желите нешто додати, напишите испод.',
+    en: 'No messages yet. To add something, write it below.',
+  },
+  reviewStale: {
+    sr: 'Приказано је посљедње сачувано стање. Провјера одговора није успјела.',
+    en: 'This is the last saved state. Could not check for replies.',
+  },
+  reviewNotFound: {
+    sr: 'Сервер не проналази ову пријаву. Обратите се полицији и наведите њен број.',
+    en: 'The server cannot find this report. Contact the police and quote its code.',
+  },
+  police: { sr: 'Полиција', en: 'Police' },
+  you: { sr: 'Ви', en: 'You' },
+  writeReply: { sr: 'Напишите одговор', en: 'Write a reply' },
+  sendReply: { sr: 'Пошаљите одговор', en: 'Send reply' },
+  replyReopens: { sr: 'Одговор поново отвара пријаву.', en: 'A reply reopens the report.' },
+  replySending: { sr: 'Шаље се…', en: 'Sending…' },
+  replyNotSent: { sr: 'Није послато', en: 'Not sent' },
+
+  home_failed: { sr: 'Пријава није послата', en: 'A report was not sent' },
+  home_failedHint: { sr: 'Отворите је и покушајте поново.', en: 'Open it to try again.' },
+  home_new_reply: { sr: 'Нов одговор полиције', en: 'New reply from the police' },
+  home_new_replyHint: {
+    sr: 'Отворите пријаву да га прочитате.',
+    en: 'Open your report to read it.',
+  },
+  home_queued: { sr: 'Пријава чека слање', en: 'A report is waiting to be sent' },
+  home_queuedHint: {
+    sr: 'Шаље се док је апликација отворена и на мрежи.',
+    en: 'It is sent while the app is open and online.',
+  },
+  home_unsent_reply: { sr: 'Ваш одговор није послат', en: 'Your reply was not sent' },
+  home_unsent_replyHint: {
+    sr: 'Отворите пријаву и покушајте поново.',
+    en: 'Open your report to try again.',
+  },
+  home_draft: { sr: 'Имате недовршену пријаву', en: 'You have an unfinished report' },
+  home_draftHint: { sr: 'Наставите гдје сте стали.', en: 'Continue where you left off.' },
+};
