@@ -37,13 +37,13 @@ func runImport(ctx context.Context, args []string, console console) error {
 	if err != nil {
 		return err
 	}
-	defer file.Close()
+	defer func() { _ = file.Close() }()
 	request.File = file
 	if *photoDirectory != "" {
 		if request.PhotoDirectory, err = os.OpenRoot(*photoDirectory); err != nil {
 			return fmt.Errorf("open --photos: %w", err)
 		}
-		defer request.PhotoDirectory.Close()
+		defer func() { _ = request.PhotoDirectory.Close() }()
 	}
 
 	result, err := importFile(ctx, request, console)
@@ -63,7 +63,7 @@ func openCSVFile(path string) (*os.File, error) {
 	if info.Size() > domain.MaxCSVBytes {
 		return nil, fmt.Errorf("FILE %q has %d bytes, over the limit of %d MiB", path, info.Size(), domain.MaxCSVBytes>>20)
 	}
-	return os.Open(path)
+	return os.Open(path) //nolint:gosec // The operator names the file.
 }
 
 func importFile(ctx context.Context, request csvimport.Request, console console) (domain.ImportResult, error) {

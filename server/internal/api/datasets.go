@@ -84,7 +84,7 @@ func (s *Server) importDataset(w http.ResponseWriter, r *http.Request) error {
 	if err != nil {
 		return err
 	}
-	defer upload.Close()
+	defer func() { _ = upload.Close() }()
 	dataset := r.PathValue("name")
 	result, err := s.newImporter().Import(r.Context(), csvimport.Request{
 		Dataset: dataset, File: upload, Encoding: r.URL.Query().Get("encoding"), Options: options,

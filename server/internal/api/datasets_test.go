@@ -64,7 +64,7 @@ func (c *testClient) declareCSVSize(byteCount int) int {
 	t.Helper()
 	connection, err := new(net.Dialer).DialContext(t.Context(), "tcp", c.ts.httpServer.Listener.Addr().String())
 	require.NoError(t, err)
-	defer connection.Close()
+	defer func() { _ = connection.Close() }()
 	_, err = fmt.Fprintf(connection, "POST /v1/staff/datasets/violations/imports HTTP/1.1\r\nHost: localhost\r\n"+
 		"Authorization: %s\r\nContent-Length: %d\r\nExpect: 100-continue\r\n\r\n", c.header.Get("Authorization"), byteCount)
 	require.NoError(t, err)

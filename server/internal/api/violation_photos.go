@@ -47,7 +47,7 @@ func (s *Server) replaceViolationPhoto(w http.ResponseWriter, r *http.Request) e
 	if err != nil {
 		return err
 	}
-	defer upload.Close()
+	defer func() { _ = upload.Close() }()
 	if err := s.newImporter().SetViolationPhoto(r.Context(), ref, upload, newAuditEvent(r, domain.AuditUpload, ref)); err != nil {
 		return err
 	}

@@ -96,7 +96,7 @@ func newIdentifierParser(validator domain.AnswerValidator) cellParser[string] {
 }
 
 func refuseZeroFraction(text string) (string, *domain.Error) {
-	if zeroFractionPattern.MatchString(text) {
+	if strings.ContainsAny(text, ".,") && zeroFractionPattern.MatchString(text) {
 		return "", domain.NewError(domain.CodeFormattedAsNumber, nil)
 	}
 	return text, nil

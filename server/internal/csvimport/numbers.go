@@ -20,6 +20,10 @@ var (
 
 // normalizeDecimal returns a number with a decimal point and no digit grouping.
 func normalizeDecimal(text string) (string, *domain.Error) {
+	// Most cells are plain integers, which need none of the patterns.
+	if strings.Trim(text, "0123456789") == "" {
+		return text, nil
+	}
 	switch text = strings.Join(strings.Fields(text), " "); {
 	case ambiguousNumberPattern.MatchString(text):
 		return "", domain.NewError(domain.CodeAmbiguousNumber, nil)

@@ -67,7 +67,7 @@ func TestImport_StoresPhotoUnchanged(t *testing.T) {
 
 	file, err := importer.Files.Open(PhotoArea, *importer.findFirstViolation().PhotoName)
 	require.NoError(t, err)
-	defer file.Close()
+	defer func() { _ = file.Close() }()
 	actual, err := io.ReadAll(file)
 	require.NoError(t, err)
 	assert.Equal(t, expected, actual)

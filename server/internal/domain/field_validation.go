@@ -25,6 +25,9 @@ const (
 
 var fieldNamePattern = regexp.MustCompile(`^[a-z][a-z0-9_]{0,39}$`)
 
+// reservedFieldNames are JavaScript object properties, which the app's form state cannot hold.
+var reservedFieldNames = []string{"constructor", "prototype"}
+
 // IsValidFieldName reports whether name can be an answer key and a CSV column name.
 func IsValidFieldName(name string) bool {
 	return fieldNamePattern.MatchString(name)
@@ -51,7 +54,7 @@ func validateField(field Field, earlierFields []Field) FieldErrors {
 	failures := FieldErrors{}
 	if !IsValidFieldName(field.Name) {
 		failures.Add("name", CodeInvalidFieldName, nil)
-	} else if findFieldIndex(earlierFields, field.Name) >= 0 {
+	} else if slices.Contains(reservedFieldNames, field.Name) || findFieldIndex(earlierFields, field.Name) >= 0 {
 		failures.Add("name", CodeAlreadyExists, nil)
 	}
 	checkFieldText(failures, "label", field.Label, maxFieldLabelLength)

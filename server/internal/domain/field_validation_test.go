@@ -44,6 +44,7 @@ func TestValidateFields_NamesInvalidProperty(t *testing.T) {
 	}{
 		"malformed name":     {func(f *Field) { f.Name = "Doc Number" }, "name", CodeInvalidFieldName},
 		"duplicate name":     {func(f *Field) { f.Name = "field_0" }, "name", CodeAlreadyExists},
+		"reserved name":      {func(f *Field) { f.Name = "constructor" }, "name", CodeAlreadyExists},
 		"unknown type":       {func(f *Field) { f.Type = "photo" }, "type", CodeInvalidOption},
 		"empty label":        {func(f *Field) { f.Label.Sr = "" }, "label.sr", CodeRequired},
 		"long hint":          {func(f *Field) { f.Hint = &LocalizedText{Sr: strings.Repeat("а", maxFieldHintLength+1)} }, "hint.sr", CodeTooLong},

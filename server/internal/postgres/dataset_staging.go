@@ -31,8 +31,9 @@ func joinColumns(alias string, columns []string) string {
 	return alias + "." + strings.Join(columns, ", "+alias+".")
 }
 
-func (t datasetTable) buildKeyCondition(leftAlias, rightAlias string) string {
-	return fmt.Sprintf("(%s) = (%s)", joinColumns(leftAlias, t.keyColumns), joinColumns(rightAlias, t.keyColumns))
+// buildKeyCondition matches a row aliased "staged" with the row of alias that has the same key.
+func (t datasetTable) buildKeyCondition(alias string) string {
+	return fmt.Sprintf("(%s) = (%s)", joinColumns("staged", t.keyColumns), joinColumns(alias, t.keyColumns))
 }
 
 // stageRows streams source into the temporary table staged_rows, and leaves one row per key.
@@ -90,7 +91,7 @@ func (s *Store) removeDuplicateRows(ctx context.Context, table datasetTable, key
 		WHERE (%[3]s) IS DISTINCT FROM (%[4]s)
 		ORDER BY duplicate.line
 		LIMIT $1`,
-		strings.Join(table.keyColumns, ", "), table.buildKeyCondition("staged", "repeated_keys"),
+		strings.Join(table.keyColumns, ", "), table.buildKeyCondition("repeated_keys"),
 		joinColumns("duplicate", table.valueColumns), joinColumns("original", table.valueColumns),
 	), domain.MaxImportProblemCount)
 	problems, err := pgx.CollectRows(rows, func(row pgx.CollectableRow) (domain.ImportProblem, error) {

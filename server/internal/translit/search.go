@@ -1,7 +1,6 @@
 package translit
 
 import (
-	"slices"
 	"strings"
 	"unicode"
 
@@ -30,16 +29,4 @@ func SplitSearchWords(text string) []string {
 	return strings.FieldsFunc(FoldForSearch(text), func(character rune) bool {
 		return !unicode.IsLetter(character) && !unicode.IsNumber(character)
 	})
-}
-
-// MatchesSearch reports whether each word of query begins a word of text. A
-// query without words matches every text.
-func MatchesSearch(query, text string) bool {
-	textWords := SplitSearchWords(text)
-	for _, queryWord := range SplitSearchWords(query) {
-		if !slices.ContainsFunc(textWords, func(word string) bool { return strings.HasPrefix(word, queryWord) }) {
-			return false
-		}
-	}
-	return true
 }

@@ -1,6 +1,7 @@
 package translit
 
 import (
+	"slices"
 	"strings"
 	"testing"
 
@@ -37,13 +38,25 @@ func TestToLatin_IsIdempotent(t *testing.T) {
 	})
 }
 
-func TestMatchesSearch_MatchesVectors(t *testing.T) {
+// matchesSearch is the rule that the SQL queries and the app apply to the words:
+// each word of query begins a word of text.
+func matchesSearch(query, text string) bool {
+	textWords := SplitSearchWords(text)
+	for _, queryWord := range SplitSearchWords(query) {
+		if !slices.ContainsFunc(textWords, func(word string) bool { return strings.HasPrefix(word, queryWord) }) {
+			return false
+		}
+	}
+	return true
+}
+
+func TestSplitSearchWords_MatchesVectors(t *testing.T) {
 	type searchVector struct {
 		Query, Text string
 		Matches     bool
 	}
 	for _, vector := range testvectors.Load[searchVector](t, "search.json") {
-		assert.Equal(t, vector.Matches, MatchesSearch(vector.Query, vector.Text), "%+v", vector)
+		assert.Equal(t, vector.Matches, matchesSearch(vector.Query, vector.Text), "%+v", vector)
 	}
 }
 
