@@ -21,6 +21,7 @@ export function createDateFormatter(language: Language, t: TFunction) {
   const patterns = language === 'english' ? ENGLISH_PATTERNS : SERBIAN_PATTERNS;
 
   const formatTime = (value: DateValue) => format(toDate(value), 'HH:mm');
+  const formatTimeWithSeconds = (value: DateValue) => format(toDate(value), 'HH:mm:ss');
   const formatDate = (value: DateValue) => format(toDate(value), patterns.medium);
   const formatLongDate = (value: DateValue) => format(toDate(value), patterns.long);
   const formatDateTime = (value: DateValue) => `${formatDate(value)}, ${formatTime(value)}`;
@@ -38,5 +39,12 @@ export function createDateFormatter(language: Language, t: TFunction) {
     return isThisYear(date) ? `${format(date, patterns.short)}, ${time}` : formatDateTime(date);
   }
 
-  return { formatTime, formatDate, formatLongDate, formatDateTime, formatRecentTime };
+  return {
+    formatTime,
+    formatTimeWithSeconds,
+    formatDate,
+    formatLongDate,
+    formatDateTime,
+    formatRecentTime,
+  };
 }

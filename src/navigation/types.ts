@@ -6,10 +6,13 @@ import type { Schemas } from '../api/types';
 export type TabParamList = {
   Home: undefined;
   News: { category?: Schemas['ArticleCategory'] } | undefined;
-  /** `mapUnitId` opens the map on that unit. */
-  Units: { type?: Schemas['UnitType']; mapUnitId?: string } | undefined;
+  /** `mapUnitId` is the unit selected on the map. */
+  Units: { type?: Schemas['UnitType']; isMap?: boolean; mapUnitId?: string } | undefined;
   Emergency: undefined;
 };
+
+/** A new `clearedAt` clears the form for another check. */
+type CheckFormParams = { clearedAt?: number } | undefined;
 
 /** A report form continues the draft `localId`, or starts one. */
 type ReportFormParams = { localId?: string; linkedNoticeId?: string } | undefined;
@@ -18,9 +21,9 @@ export type StackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Settings: undefined;
   About: undefined;
-  ViolationCheck: undefined;
+  ViolationCheck: CheckFormParams;
   ViolationResult: { violation: Schemas['Violation'] };
-  DocumentCheck: undefined;
+  DocumentCheck: CheckFormParams;
   DocumentResult: { result: Schemas['DocumentCheckResult'] };
   CrimeReport: ReportFormParams;
   CorruptionReport: ReportFormParams;
@@ -29,8 +32,8 @@ export type StackParamList = {
   MyReports: undefined;
   ReportDetail: { localId: string };
   ServiceForm: { serviceId: string; localId?: string };
-  ServiceLookup: { serviceId: string };
-  ServiceLookupResult: { title: string; result: Schemas['LookupResult'] };
+  ServiceLookup: { serviceId: string; clearedAt?: number };
+  ServiceLookupResult: { serviceId: string; title: string; result: Schemas['LookupResult'] };
   ServicePage: { serviceId: string };
   ServiceUnavailable: { serviceId: string };
   /** `serviceId` is listed first. */

@@ -1,1 +1,82 @@
-export const checks = {};
+export const checks = {
+  check: { sr: 'Провјерите', en: 'Check' },
+  checkAnother: { sr: 'Нова провјера', en: 'Check another' },
+  notSaved: {
+    sr: 'Резултат се не чува на овом телефону.',
+    en: 'The result is not saved on this phone.',
+  },
+  notFoundHint: {
+    sr: 'Провјерите да ли су подаци испод тачно унесени.',
+    en: 'Check that the details below are typed correctly.',
+  },
+  listUpdated: { sr: 'Листа ажурирана', en: 'List updated' },
+
+  violationTitle: { sr: 'Провјера прекршаја', en: 'Radar violation' },
+  violationHeading: { sr: 'Снимио вас је радар?', en: 'Check a violation' },
+  violationExplanation: {
+    sr: 'Унесите податке са прекршајног налога да видите запис и фотографију.',
+    en: 'Enter the details from the notice you received to see the record and its photo.',
+  },
+  violationNumber: { sr: 'Број прекршајног налога', en: 'Violation number' },
+  violationNumberHint: {
+    sr: 'Од {{min}} до {{max}} слова и цифара, у врху налога',
+    en: '{{min}} to {{max}} letters and digits, at the top of the notice',
+  },
+  plate: { sr: 'Регистарска ознака', en: 'Licence plate' },
+  plateHint: { sr: 'Са цртицама или без њих', en: 'With or without dashes' },
+  violationNotFound: {
+    sr: 'Ниједан прекршај не одговара овим подацима.',
+    en: 'No violation matches these details.',
+  },
+  violationResultTitle: { sr: 'Прекршај {{ref}}', en: 'Violation {{ref}}' },
+  violationPhoto: { sr: 'Фотографија прекршаја', en: 'Violation photo' },
+  zoomPhoto: { sr: 'Увећајте фотографију', en: 'Zoom the photo' },
+  noPhoto: { sr: 'Уз овај прекршај нема фотографије.', en: 'This violation has no photo.' },
+  measuredSpeed: { sr: 'Измјерена брзина', en: 'Measured speed' },
+  speedLimit: { sr: 'Ограничење', en: 'Speed limit' },
+  speedUnit: { sr: 'km/h', en: 'km/h' },
+  occurredAt: { sr: 'Датум и вријеме', en: 'Date and time' },
+  place: { sr: 'Мјесто', en: 'Place' },
+  fine: { sr: 'Новчана казна', en: 'Fine' },
+  penaltyPoints: { sr: 'Казнени бодови', en: 'Penalty points' },
+  finesTitle: { sr: 'Новчане казне и уплате', en: 'Fines and payments' },
+  finesHint: { sr: 'Провјерите дуг путем SMS-а', en: 'Check what you owe by SMS' },
+
+  documentTitle: { sr: 'Провјера исправе', en: 'Document check' },
+  documentHeading: { sr: 'Да ли је неважећа?', en: 'Is it declared invalid?' },
+  documentExplanation: {
+    sr: 'Изгубљене, украдене и одузете исправе уписују се на листу неважећих.',
+    en: 'Lost, stolen and withdrawn documents are put on the invalid list.',
+  },
+  documentType: { sr: 'Врста исправе', en: 'Document type' },
+  id_card: { sr: 'Лична карта', en: 'ID card' },
+  passport: { sr: 'Пасош', en: 'Passport' },
+  driving_licence: { sr: 'Возачка дозвола', en: 'Driving licence' },
+  vehicle_registration: { sr: 'Саобраћајна дозвола', en: 'Vehicle registration' },
+  documentNumber: { sr: 'Број исправе', en: 'Document number' },
+  documentNumberHint: {
+    sr: 'Од {{min}} до {{max}} слова и цифара',
+    en: '{{min}} to {{max}} letters and digits',
+  },
+  personalNumberHint: {
+    sr: 'Ово личи на матични број (ЈМБ), а не на број исправе.',
+    en: "This looks like a personal number (JMB), not a document's number.",
+  },
+  declaredInvalid: { sr: 'Проглашена неважећом {{date}}', en: 'Declared invalid on {{date}}' },
+  declaredInvalidHint: {
+    sr: 'Ова исправа се више не смије користити.',
+    en: 'This document can no longer be used.',
+  },
+  notListed: { sr: 'Није на листи неважећих.', en: 'Not on the invalid list.' },
+  notListedHint: {
+    sr: 'Ово не потврђује да је исправа вјеродостојна нити да јој није истекао рок. Провјерите да ли је број испод тачан.',
+    en: 'This does not confirm that the document is genuine or in date. Check that the number below is right.',
+  },
+  document: { sr: 'Исправа', en: 'Document' },
+  number: { sr: 'Број', en: 'Number' },
+  foundDocument: { sr: 'Пронашли сте ову исправу?', en: 'Found this document?' },
+  foundDocumentHint: {
+    sr: 'Предајте је у најближој станици',
+    en: 'Hand it in at the nearest station',
+  },
+};
