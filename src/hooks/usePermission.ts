@@ -1,10 +1,12 @@
 import { useCallback, useEffect, useState } from 'react';
 import type { Permission, PermissionStatus } from '../device/types';
 import { useIsScreenActive } from './useIsScreenActive';
+import { useLinks } from './useLinks';
 
 /** Tracks `permission` without prompting. `status` is null until the first check has finished. */
 export function usePermission(permission: Permission) {
   const isScreenActive = useIsScreenActive();
+  const { openAppSettings } = useLinks();
   const [status, setStatus] = useState<PermissionStatus | null>(null);
 
   useEffect(() => {
@@ -25,5 +27,14 @@ export function usePermission(permission: Permission) {
     return result;
   }, [permission]);
 
-  return { status, requestPermission };
+  /** Prompts while the system still allows that; otherwise only its settings can change the status. */
+  function requestOrOpenSettings() {
+    if (status === 'granted' || status === 'blocked') {
+      openAppSettings();
+    } else {
+      void requestPermission();
+    }
+  }
+
+  return { status, requestPermission, requestOrOpenSettings };
 }

@@ -1,15 +1,17 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { Device, Unsubscribe } from '../device/types';
+import type { Coordinates, Device, Unsubscribe } from '../device/types';
 
 export interface DeviceState {
   isOnline: boolean;
   isForeground: boolean;
   isReducedMotion: boolean;
+  /** The position that distances are computed from. It is never stored or sent. */
+  position: Coordinates | null;
 }
 
 export type DeviceStateStore = StoreApi<DeviceState>;
 
-async function readDeviceState({ network, display, lifecycle }: Device): Promise<DeviceState> {
+async function readDeviceState({ network, display, lifecycle }: Device) {
   const [isOnline, isReducedMotion] = await Promise.all([
     network.isOnline().catch(() => true),
     display.isReducedMotionEnabled().catch(() => false),
@@ -19,7 +21,7 @@ async function readDeviceState({ network, display, lifecycle }: Device): Promise
 
 export async function loadDeviceStateStore(device: Device): Promise<DeviceStateStore> {
   const state = await readDeviceState(device);
-  return createStore(() => state);
+  return createStore<DeviceState>(() => ({ ...state, position: null }));
 }
 
 /** Keeps `store` current. No network event arrives in the background, so foreground reads afresh. */

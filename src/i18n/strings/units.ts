@@ -1,1 +1,51 @@
-export const units = {};
+export const units = {
+  title: { sr: 'Полиција', en: 'Police units' },
+  directorates: { sr: 'Управе', en: 'Directorates' },
+  stations: { sr: 'Станице', en: 'Stations' },
+  directorate: { sr: 'Полицијска управа', en: 'Police directorate' },
+  station: { sr: 'Полицијска станица', en: 'Police station' },
+  map: { sr: 'Мапа', en: 'Map' },
+  list: { sr: 'Листа', en: 'List' },
+  search: { sr: 'Претражите по називу или мјесту', en: 'Search by name or town' },
+  emptyTitle: { sr: 'Листа је празна', en: 'No units are listed yet' },
+  emptyHint: {
+    sr: 'За хитну помоћ отворите картицу Хитно.',
+    en: 'For urgent help, open the Emergency tab.',
+  },
+  nearestFirst: { sr: 'Прво најближе', en: 'See the nearest first' },
+  nearestFirstHint: {
+    sr: 'Удаљеност се рачуна на овом телефону',
+    en: 'Distances are worked out on this phone',
+  },
+  locationBlockedHint: {
+    sr: 'Дозволите локацију у подешавањима телефона',
+    en: "Allow location in the phone's settings",
+  },
+  enable: { sr: 'Укључите', en: 'Enable' },
+  positionUnavailable: {
+    sr: 'Локација није пронађена. Провјерите да ли је укључена на телефону.',
+    en: 'Your position could not be found. Check that location is turned on for this phone.',
+  },
+  callUnit: { sr: 'Позовите: {{name}}', en: 'Call {{name}}' },
+  distanceFromYou: { sr: '{{distance}} од вас', en: '{{distance}} from you' },
+  showDistance: { sr: 'Прикажите удаљеност', en: 'Show the distance' },
+  call: { sr: 'Позив', en: 'Call' },
+  route: { sr: 'Рута', en: 'Route' },
+  showOnMap: { sr: 'На мапи', en: 'Show on map' },
+  address: { sr: 'Адреса', en: 'Address' },
+  phone: { sr: 'Телефон', en: 'Phone' },
+  hours: { sr: 'Радно вријеме', en: 'Hours' },
+  parentDirectorate: { sr: 'Управа', en: 'Directorate' },
+  mapUnavailable: { sr: 'Мапа није доступна', en: 'The map is unavailable' },
+  mapUnavailableHint: {
+    sr: 'Адреса и координате су испод.',
+    en: 'The address and coordinates are below.',
+  },
+  mapHint: { sr: 'Додирните ознаку за детаље', en: 'Tap a marker for details' },
+  noNavigationApp: { sr: 'Нема апликације за навигацију', en: 'No navigation app is installed' },
+  noNavigationAppHint: {
+    sr: 'Унесите ове координате у било коју мапу.',
+    en: 'Enter these coordinates in any map.',
+  },
+  copyCoordinates: { sr: 'Копирајте координате', en: 'Copy coordinates' },
+};
