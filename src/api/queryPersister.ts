@@ -1,14 +1,13 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import type { InfiniteData } from '@tanstack/react-query';
 import type {
   PersistedClient,
   PersistQueryClientOptions,
 } from '@tanstack/react-query-persist-client';
 import type { KeyValueStorage } from '../device/types';
-import { ARTICLES_PATH } from './articles';
+import type { ArticlePages } from './articleCache';
+import { ARTICLES_PATH, type Article } from './articles';
 import type { Content } from './content';
 import { isRecord } from './requestError';
-import type { Schemas } from './types';
 
 export const CACHE_STORAGE_KEY = 'content-cache';
 export const MAX_CACHE_BYTES = 1_500_000;
@@ -17,7 +16,6 @@ export const MAX_CACHE_BYTES = 1_500_000;
 const CACHE_FORMAT_VERSION = '1';
 
 type StoredQuery = PersistedClient['clientState']['queries'][number];
-type ArticlePages = InfiniteData<Content<Schemas['ArticlePage']>>;
 
 function countUtf8Bytes(text: string): number {
   let byteCount = text.length;
@@ -37,13 +35,18 @@ function getArticlePages({ queryKey, state }: StoredQuery): ArticlePages | undef
   return isPaged ? (state.data as ArticlePages) : undefined;
 }
 
-/** Lower sorts first and is evicted first: article lists by their oldest page, then by last use. */
-function getEvictionOrder(query: StoredQuery): number {
-  const lastPage = getArticlePages(query)?.pages.at(-1);
-  if (!lastPage) {
-    return Date.now() + query.state.dataUpdatedAt;
+/** Returns the newest of the articles that evicting from `query` would remove. */
+function getEvictedArticle(query: StoredQuery): Article | undefined {
+  if (String(query.queryKey[0]).startsWith(`${ARTICLES_PATH}/`)) {
+    return (query.state.data as Content<Article> | null)?.body;
   }
-  return Date.parse(lastPage.body.items[0]?.published_at ?? '') || 0;
+  return getArticlePages(query)?.pages.at(-1)?.body.items[0];
+}
+
+/** Lower is evicted first: articles from the oldest, and only then other content by last update. */
+function getEvictionOrder(query: StoredQuery): number {
+  const article = getEvictedArticle(query);
+  return article ? Date.parse(article.published_at) : Date.now() + query.state.dataUpdatedAt;
 }
 
 /** Returns `query` without its last article page, or nothing when no data would remain. */

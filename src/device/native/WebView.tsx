@@ -28,6 +28,8 @@ export function WebView(props: WebViewProps) {
       source={source}
       accessibilityLabel={props.accessibilityLabel}
       style={{ backgroundColor }}
+      // The app's own HTML already applies the phone's text size.
+      textZoom={'html' in source ? 100 : undefined}
       javaScriptEnabled={props.isScriptEnabled}
       originWhitelist={ALL_ORIGINS}
       onShouldStartLoadWithRequest={handleLoadRequest}
