@@ -11,23 +11,22 @@ import { isRecord } from './requestError';
 
 export const CACHE_STORAGE_KEY = 'content-cache';
 export const MAX_CACHE_BYTES = 1_500_000;
+const MAX_BYTES_PER_CODE_UNIT = 3;
 
 /** Changing this discards the stored cache, which holds nothing that the server does not. */
 const CACHE_FORMAT_VERSION = '1';
 
 type StoredQuery = PersistedClient['clientState']['queries'][number];
 
-function countUtf8Bytes(text: string): number {
-  let byteCount = text.length;
-  for (let index = 0; index < text.length; index++) {
-    const codeUnit = text.charCodeAt(index);
-    byteCount += Number(codeUnit > 0x7f) + Number(codeUnit > 0x7ff);
+/** The UTF-8 size of `value` as JSON. A surrogate pair counts as 6 bytes, which errs on the safe side. */
+function measureBytes(value: unknown): number {
+  const json = JSON.stringify(value);
+  let byteCount = 0;
+  for (let index = 0; index < json.length; index++) {
+    const codeUnit = json.charCodeAt(index);
+    byteCount += codeUnit > 0x7ff ? 3 : codeUnit > 0x7f ? 2 : 1;
   }
   return byteCount;
-}
-
-function measureBytes(value: unknown): number {
-  return countUtf8Bytes(JSON.stringify(value));
 }
 
 function getArticlePages({ queryKey, state }: StoredQuery): ArticlePages | undefined {
@@ -71,6 +70,10 @@ function clearFailure(query: StoredQuery): StoredQuery {
 function serializeCache(client: PersistedClient): string {
   const queries = client.clientState.queries.map(clearFailure);
   const limitedClient = { ...client, clientState: { mutations: [], queries } };
+  const json = JSON.stringify(limitedClient);
+  if (json.length * MAX_BYTES_PER_CODE_UNIT <= MAX_CACHE_BYTES) {
+    return json;
+  }
   let excessBytes = measureBytes(limitedClient) - MAX_CACHE_BYTES;
   while (excessBytes > 0 && queries.length > 0) {
     queries.sort((first, second) => getEvictionOrder(first) - getEvictionOrder(second));

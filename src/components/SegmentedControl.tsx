@@ -37,9 +37,9 @@ export function SegmentedControl<Value extends string>(props: SegmentedControlPr
 }
 
 const useStyles = createStyles(colors => ({
-  track: { padding: 2, borderRadius: radius.button, backgroundColor: colors.divider },
+  track: { padding: 2, borderRadius: radius.button, backgroundColor: colors.segmentTrack },
   row: { flexDirection: 'row' },
   segment: { justifyContent: 'center', padding: spacing.xs, borderRadius: radius.input },
   equal: { flex: 1 },
-  selected: { backgroundColor: colors.surface, boxShadow: `0 1px 3px ${colors.shadow}` },
+  selected: { backgroundColor: colors.selectedSegment, boxShadow: `0 1px 3px ${colors.shadow}` },
 }));
