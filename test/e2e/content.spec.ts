@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { faqItems } from '../../dev/fixtures/content';
 import { expect, stubTest, test } from './support';
 
 const NEWEST_TITLE = /^New document office/;
@@ -88,6 +89,18 @@ stubTest("scrolls the chip of Home's tile into view", async ({ app, page }) => {
   await page.getByRole('button', { name: 'Jobs and tenders', exact: true }).click();
 
   await expect(page.getByRole('radio', { name: 'Jobs and tenders' })).toBeInViewport({ ratio: 1 });
+});
+
+stubTest("scrolls to the answer that Home's search found", async ({ app, page }) => {
+  const lastQuestion = faqItems[faqItems.length - 1].question.en ?? '';
+  await app.open();
+  await page.getByRole('searchbox').fill(lastQuestion);
+
+  await page.getByRole('button', { name: lastQuestion }).click();
+
+  await expect(page.getByRole('button', { name: lastQuestion, expanded: true })).toBeInViewport({
+    ratio: 1,
+  });
 });
 
 test('removes a notice that is resolved while it is open', async ({ app, page, staffApi }) => {

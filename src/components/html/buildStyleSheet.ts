@@ -21,9 +21,13 @@ function buildIconImage(path: string, color: string): string {
 
 /** Styles the elements that the server's sanitizer allows, and the classes that the app adds. */
 export function buildStyleSheet(colors: Colors, fontScale: number): string {
+  const scaleFont = (size: number) => size * Math.min(fontScale, getMaxFontScale(size));
+
   function buildFont(variant: TextVariant): string {
     const { fontSize, lineHeight, fontWeight } = typography[variant];
-    const scaledSize = fontSize * Math.min(fontScale, getMaxFontScale(fontSize));
+    const bodySize = typography.input.fontSize;
+    // Large styles grow less than the body, but a heading must not end up smaller than its text.
+    const scaledSize = Math.max(scaleFont(fontSize), scaleFont(Math.min(fontSize, bodySize)));
     return `font-size: ${scaledSize}px; line-height: ${lineHeight / fontSize}; font-weight: ${fontWeight};`;
   }
 
@@ -53,17 +57,18 @@ blockquote { padding: ${spacing.xs}px 0 ${spacing.xs}px ${spacing.lg}px; border-
 figcaption, caption, .date { ${buildFont('label')} font-weight: 400; color: ${colors.textSecondary}; }
 img { max-width: 100%; }
 .photo {
-  display: grid; min-height: 120px; overflow: hidden; border-radius: ${radius.card}px;
+  display: grid; align-items: center; min-height: 120px; overflow: hidden; border-radius: ${radius.card}px;
   background: ${buildIconImage(PHOTO_ICON_PATH, colors.inputBorder)} center / 28px no-repeat ${colors.divider};
 }
-.photo img { width: 100%; height: 100%; object-fit: cover; background: ${colors.signFace}; }
+.photo img { display: block; min-width: 100%; background: ${colors.signFace}; }
+.cover img, .gallery img { min-height: 100%; max-height: 100%; object-fit: cover; background: none; }
 .cover .photo { display: block; aspect-ratio: 16 / 9; }
 .gallery { display: grid; grid-template-columns: 1fr 1fr; gap: ${spacing.sm}px; margin-bottom: ${spacing.lg}px; }
 .gallery .photo { display: block; min-height: 0; margin: 0; aspect-ratio: 4 / 3; }
 .gallery .photo:last-child:nth-child(odd) { grid-column: span 2; aspect-ratio: 16 / 9; }
 .table-frame { overflow-x: auto; border-radius: ${radius.card}px; background: ${colors.surface}; }
-table { ${buildFont('body')} min-width: 100%; border-collapse: collapse; }
-th, td { padding: ${spacing.md}px ${spacing.lg}px; text-align: left; vertical-align: top; }
+table { ${buildFont('label')} font-weight: 400; min-width: 100%; border-collapse: collapse; }
+th, td { padding: ${spacing.md}px; text-align: left; vertical-align: top; }
 tr + tr, thead + tbody { border-top: 1px solid ${colors.divider}; }
 .category { ${buildFont('labelStrong')} margin-bottom: ${spacing.xs}px; color: ${colors.primary}; }
 a.attachment {

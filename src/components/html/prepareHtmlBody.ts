@@ -35,7 +35,7 @@ export function prepareHtmlBody(html: string, apiUrl: string, photoLabel: string
     const href = PHOTO_LINK_PREFIX + body.photosByLink.size;
     body.photosByLink.set(href, photo);
     const link = buildOpeningTag('a', { href, class: 'photo', 'aria-label': photo.label });
-    // With an empty alt, an image that fails to load collapses and reveals the link's placeholder.
+    // With an empty alt and no set size, a failed image draws nothing over the link's placeholder.
     return `${link}${buildOpeningTag('img', { src: photo.url, alt: '' })}</a>`;
   }
 

@@ -10,7 +10,7 @@ import { SectionTitle } from '../../components/SectionTitle';
 import { Touchable } from '../../components/Touchable';
 import { spacing } from '../../theme';
 
-/** Reports its first layout through `onShow`, and stops being the revealed view when it closes. */
+/** Calls `onShow` once it is laid out. Closing it releases the scroll view's revealed row. */
 function FaqAnswer({ html, onShow }: { html: string; onShow: () => void }) {
   const revealView = useRevealView();
   useEffect(() => () => revealView(null), [revealView]);

@@ -31,6 +31,7 @@ export function ArticleCard({ article, isCompact = false, style }: ArticleCardPr
   const styles = useStyles();
   const isLargeText = useIsLargeText();
   const { date, linkProps } = useArticleLink(article);
+  const category = t(`news.category_${article.category}`);
   return (
     <Touchable {...linkProps} style={[styles.card, style]}>
       <RemoteImage
@@ -46,7 +47,7 @@ export function ArticleCard({ article, isCompact = false, style }: ArticleCardPr
           {article.title}
         </AppText>
         <AppText variant="caption" color="textSecondary">
-          {isCompact ? `${t(`news.category_${article.category}`)} · ${date}` : date}
+          {isCompact ? [category, date].join(isLargeText ? '\n' : ' · ') : date}
         </AppText>
       </View>
     </Touchable>

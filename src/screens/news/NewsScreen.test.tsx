@@ -23,7 +23,8 @@ async function openNews(articles: Article[], failingPage?: number) {
   return environment;
 }
 
-const getList = () => screen.UNSAFE_getByType(FlashList);
+// Home is a list too, and is mounted first.
+const getList = () => screen.UNSAFE_getAllByType(FlashList)[1];
 const scrollToEnd = () => settle(() => getList().props.onEndReached());
 const listNewsRequests = (server: FakeServer) =>
   server.getRequests('GET /articles').filter(({ params }) => params.category === 'news');
