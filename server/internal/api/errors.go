@@ -2,7 +2,6 @@ package api
 
 import (
 	"cmp"
-	"context"
 	"errors"
 	"fmt"
 	"io"
@@ -44,10 +43,6 @@ func newErrorResponse(failure *domain.Error, locale domain.Locale) errorResponse
 // writeError is the one place where an error becomes a response. The text of an unknown error
 // never reaches the caller.
 func writeError(w http.ResponseWriter, r *http.Request, err error) {
-	if errors.Is(err, context.Canceled) {
-		w.WriteHeader(statusClientClosedRequest)
-		return
-	}
 	failure := domain.NewError(codeInternal, nil)
 	if known, ok := errors.AsType[*domain.Error](err); ok {
 		failure = known
@@ -86,7 +81,7 @@ type requestReader struct {
 
 func (r requestReader) Read(buffer []byte) (int, error) {
 	byteCount, err := r.Reader.Read(buffer)
-	if err != nil && err != io.EOF {
+	if err != nil && !errors.Is(err, io.EOF) {
 		err = wrapReadError(err)
 	}
 	return byteCount, err

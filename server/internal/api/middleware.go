@@ -37,7 +37,12 @@ func (s *Server) wrapRoute(route route) http.Handler {
 		if err == nil {
 			err = s.callHandler(route, recorder, r.WithContext(ctx))
 		}
-		if err != nil && recorder.status == 0 {
+		switch {
+		case err == nil || recorder.status != 0:
+		// The read deadline also cancels the context, and that is the server's failure.
+		case errors.Is(err, context.Canceled) && time.Since(startTime) < timeout:
+			recorder.WriteHeader(statusClientClosedRequest)
+		default:
 			writeError(recorder, r, err)
 		}
 

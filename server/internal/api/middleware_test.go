@@ -56,6 +56,30 @@ func TestStalledBody_EndsAtRouteTimeout(t *testing.T) {
 	assert.Equal(t, http.StatusRequestTimeout, status)
 }
 
+func TestSlowHandler_FailsAsServerErrorAtRouteTimeout(t *testing.T) {
+	t.Parallel()
+	waitForCancellation := func(_ http.ResponseWriter, r *http.Request) error {
+		<-r.Context().Done()
+		return r.Context().Err()
+	}
+
+	status := newTestServer(t).requestRoute(route{access: public, handle: waitForCancellation, timeout: time.Millisecond}, nil)
+
+	assert.Equal(t, http.StatusInternalServerError, status)
+}
+
+func TestUploadRoutes_AllowTenMinutes(t *testing.T) {
+	t.Parallel()
+	timeouts := map[string]time.Duration{}
+	for _, route := range newTestServer(t).server.listRoutes() {
+		timeouts[route.pattern] = route.timeout
+	}
+
+	for _, path := range []string{reportsPath, "/v1/staff/files", "/v1/staff/datasets/{name}/imports"} {
+		assert.GreaterOrEqual(t, timeouts["POST "+path], 10*time.Minute, path)
+	}
+}
+
 func TestLog_NamesRoutePatternAndNotURL(t *testing.T) {
 	f := newReportFixture(t)
 	report := f.sendReport(buildCrimeReport(nil))

@@ -45,7 +45,7 @@ func (u *reportUpload) read(w http.ResponseWriter, r *http.Request, files *files
 	for {
 		part, err := parts.NextPart()
 		// A wrapped io.EOF is a body that ends before its closing boundary.
-		if err == io.EOF { //nolint:errorlint // See above.
+		if err == io.EOF {
 			break
 		}
 		if err != nil {

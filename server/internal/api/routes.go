@@ -42,7 +42,7 @@ func (s *Server) listRoutes() []route {
 		{pattern: "PATCH /v1/staff/reports/{reference}", access: reviewers, handle: s.updateStaffReport},
 		{pattern: "POST /v1/staff/reports/{reference}/messages", access: reviewers, handle: s.createStaffMessage},
 		{pattern: "POST /v1/staff/reports/{reference}/notes", access: reviewers, handle: s.createStaffNote},
-		{pattern: "GET /v1/staff/reports/{reference}/photos/{index}", access: reviewers, handle: s.getStaffReportPhoto},
+		{pattern: "GET /v1/staff/reports/{reference}/photos/{index}", access: reviewers, handle: s.getStaffReportPhoto, timeout: uploadTimeout},
 
 		{pattern: "POST /v1/staff/sessions", access: public, handle: s.createSession},
 		{pattern: "GET /v1/staff/me", access: allowRoles(domain.Roles...), handle: s.getCurrentAccount},

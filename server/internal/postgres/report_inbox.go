@@ -25,36 +25,39 @@ const reportSummaryColumns = `
 	(SELECT jsonb_build_object('id', id, 'email', email) FROM accounts WHERE id = assignee_id),
 	received_at`
 
+// planOnEachCall avoids a cached plan, because the best index depends on the argument values.
+const planOnEachCall = pgx.QueryExecModeCacheDescribe
+
 // ListReports returns one page of the matching reports, newest first, and their capped total.
 func (s *Store) ListReports(ctx context.Context, filter domain.ReportFilter, page domain.Page) ([]domain.ReportSummary, int, error) {
 	condition, args := buildReportCondition(filter)
-	args["size"], args["offset"], args["max_total"] = page.Size, page.Offset(), page.Offset()+maxCountedReports
-	if filter.Search != "" {
-		args["max_total"] = page.Offset() + maxCountedSearchResults
+	isSearch, maxTotal := args["search"] != nil, page.Offset()+maxCountedReports
+	idsColumn := `NULL::bigint[]`
+	if isSearch {
+		maxTotal, idsColumn = page.Offset()+maxCountedSearchResults, `array_agg(id)`
 	}
+	args["size"], args["offset"], args["max_total"] = page.Size, page.Offset(), maxTotal
 
-	// QueryExecModeCacheDescribe plans on each call: the best index depends on the argument values.
 	var total int
+	var ids []int64
 	err := s.db.QueryRow(ctx, `
-		SELECT count(*) FROM (SELECT FROM reports WHERE `+condition+` LIMIT @max_total) AS matches`,
-		pgx.QueryExecModeCacheDescribe, args).Scan(&total)
+		SELECT count(*), `+idsColumn+` FROM (SELECT id FROM reports WHERE `+condition+` LIMIT @max_total) AS matches`,
+		planOnEachCall, args).Scan(&total, &ids)
 	if err != nil {
 		return nil, 0, fmt.Errorf("count reports: %w", err)
 	}
 	if total <= page.Offset() {
 		return nil, total, nil
 	}
-	// Fewer matches than the cap were cheap to find, so they are found the same way and sorted.
-	// Reading in index order instead can scan the whole table for a rare word.
-	matches := `SELECT id, received_at FROM reports WHERE ` + condition
-	if filter.Search != "" && total < page.Offset()+maxCountedSearchResults {
-		matches += ` LIMIT @max_total`
+	// A search below the cap has found all its matches, and need not run again.
+	if isSearch && total < maxTotal {
+		condition, args["ids"] = `id = ANY (@ids) AND inbox = ANY (@inboxes)`, ids
 	}
 	rows, _ := s.db.Query(ctx, `
 		SELECT`+reportSummaryColumns+` FROM reports
-		WHERE id IN (SELECT id FROM (`+matches+`) AS matches ORDER BY received_at DESC, id DESC LIMIT @size OFFSET @offset)
+		WHERE id IN (SELECT id FROM reports WHERE `+condition+` ORDER BY received_at DESC, id DESC LIMIT @size OFFSET @offset)
 		ORDER BY received_at DESC, id DESC`,
-		pgx.QueryExecModeCacheDescribe, args)
+		planOnEachCall, args)
 	summaries, err := pgx.CollectRows(rows, pgx.RowToStructByPos[domain.ReportSummary])
 	if err != nil {
 		return nil, 0, fmt.Errorf("list reports: %w", err)

@@ -12,8 +12,8 @@ import (
 // maxReportTermLength keeps a term within the size limit of a tsvector lexeme.
 const maxReportTermLength = 64
 
-// referenceQueryPattern matches the folded words of a whole reference or of its beginning.
-var referenceQueryPattern = regexp.MustCompile(`^r ?([0-9]{4})(?: ?([0-9]{1,6}))?$`)
+// referenceQueryPattern matches the folded words of a reference that lacks at most three digits.
+var referenceQueryPattern = regexp.MustCompile(`^r ?([0-9]{4}) ?([0-9]{3,6})$`)
 
 // buildReportSearchTerms returns the folded words of the report and its reference's digits.
 // PostgreSQL's text parser is not used, so that both sides of a search are folded by the same code.
