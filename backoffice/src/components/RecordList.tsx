@@ -1,0 +1,202 @@
+import { Box, Button, Card, Link, Stack } from '@mui/material';
+import type { MouseEvent, ReactNode } from 'react';
+import {
+  DataTable,
+  FilterLiveForm,
+  LinkBase,
+  ListBase,
+  Pagination,
+  SelectInput,
+  TextInput,
+  useCreatePath,
+  useListContext,
+  useResourceDefinition,
+  type RaRecord,
+} from 'react-admin';
+import { t } from '../i18n';
+import { Icon } from './Icon';
+import { PageHeader, useResourceName } from './Page';
+import { ErrorState, LoadingState, Outcome } from './states';
+
+export interface Column<Item> {
+  label: string;
+  render: (record: Item) => ReactNode;
+  /** Takes the spare width and wraps; other columns stay on one line. */
+  isWide?: boolean;
+}
+
+interface RecordListProps<Item> {
+  /** The first column links to the record's page, if the resource has one. */
+  columns: Column<Item>[];
+  filters?: ReactNode;
+  hasSearch?: boolean;
+  refetchIntervalMs?: number;
+}
+
+export function RecordList<Item extends RaRecord>({
+  columns,
+  filters,
+  hasSearch = true,
+  refetchIntervalMs,
+}: RecordListProps<Item>) {
+  const resource = useResourceName();
+  return (
+    <ListBase
+      perPage={25}
+      debounce={250}
+      queryOptions={{ refetchInterval: refetchIntervalMs, onError: () => undefined }}
+    >
+      <PageHeader
+        title={t(`${resource}.title`)}
+        subtitle={t(`${resource}.hint`)}
+        actions={<CreateButton />}
+      />
+      <Card>
+        <FilterLiveForm>
+          <Stack
+            direction="row"
+            role="search"
+            sx={{
+              flexWrap: 'wrap',
+              alignItems: 'center',
+              gap: 1.5,
+              p: 2,
+              borderBottom: 1,
+              borderColor: 'divider',
+              '& > .ra-input': { flex: '0 1 180px', minWidth: 0, m: 0 },
+            }}
+          >
+            {hasSearch && (
+              <TextInput
+                source="q"
+                type="search"
+                label={t('action.search')}
+                helperText={false}
+                style={{ flex: '1 1 280px' }}
+                slotProps={{ htmlInput: { maxLength: 200, autoComplete: 'off' } }}
+              />
+            )}
+            {filters}
+          </Stack>
+        </FilterLiveForm>
+        <ListContent columns={columns} />
+      </Card>
+    </ListBase>
+  );
+}
+
+interface SelectFilterProps {
+  source: string;
+  label: string;
+  choices: { id: string; name: string }[];
+}
+
+export function SelectFilter(props: SelectFilterProps) {
+  return (
+    <SelectInput {...props} translateChoice={false} emptyText={t('list.all')} helperText={false} />
+  );
+}
+
+function CreateButton() {
+  const resource = useResourceName();
+  return (
+    useResourceDefinition().hasCreate && (
+      <Button
+        variant="contained"
+        component={LinkBase}
+        to={`/${resource}/create`}
+        startIcon={<Icon name="add" />}
+      >
+        {t('action.add')}
+      </Button>
+    )
+  );
+}
+
+function EmptyState() {
+  const { filterValues, setFilters } = useListContext();
+  const { hasCreate } = useResourceDefinition();
+  if (Object.keys(filterValues as object).length > 0) {
+    return (
+      <Outcome
+        icon="search"
+        title={t('list.no_matches')}
+        text={t('list.no_matches_text')}
+        action={
+          <Button variant="outlined" onClick={() => setFilters({})}>
+            {t('list.clear_filters')}
+          </Button>
+        }
+      />
+    );
+  }
+  return (
+    <Outcome
+      icon="file-tray"
+      title={t('list.empty')}
+      text={t(hasCreate ? 'list.empty_add_text' : 'list.empty_wait_text')}
+      action={<CreateButton />}
+    />
+  );
+}
+
+function ListContent<Item extends RaRecord>({ columns }: Pick<RecordListProps<Item>, 'columns'>) {
+  const { data, error, refetch, resource } = useListContext<Item>();
+  const { hasEdit, hasShow } = useResourceDefinition();
+  const createPath = useCreatePath();
+  const pageType = hasShow ? 'show' : hasEdit && 'edit';
+
+  if (error) {
+    return <ErrorState error={error} onRetry={refetch} />;
+  }
+  if (!data) {
+    return <LoadingState />;
+  }
+  if (data.length === 0) {
+    return <EmptyState />;
+  }
+
+  function renderCell(record: Item, column: Column<Item>) {
+    if (!pageType || column !== columns[0]) {
+      return column.render(record);
+    }
+    return (
+      <Link
+        component={LinkBase}
+        to={createPath({ resource, id: record.id, type: pageType })}
+        onClick={(event: MouseEvent) => event.stopPropagation()}
+        underline="hover"
+        color="textPrimary"
+        sx={{ fontWeight: 500 }}
+      >
+        {column.render(record)}
+      </Link>
+    );
+  }
+
+  return (
+    <>
+      <Box sx={{ overflowX: 'auto' }}>
+        <DataTable<Item>
+          bulkActionButtons={false}
+          rowClick={pageType ?? false}
+          hover={Boolean(pageType)}
+        >
+          {columns.map(column => (
+            <DataTable.Col<Item>
+              key={column.label}
+              label={column.label}
+              render={record => renderCell(record, column)}
+              sx={
+                column.isWide
+                  ? { minWidth: 180, overflowWrap: 'anywhere' }
+                  : { width: '1%', whiteSpace: 'nowrap' }
+              }
+            />
+          ))}
+        </DataTable>
+      </Box>
+      <Pagination rowsPerPageOptions={[25, 50, 100]} />
+    </>
+  );
+}

@@ -1,0 +1,81 @@
+import { Box, Button, IconButton, Stack, Typography } from '@mui/material';
+import type { ReactNode } from 'react';
+import { useFieldArray } from 'react-hook-form';
+import { Icon } from '../components/Icon';
+import { t } from '../i18n';
+import { PathErrors } from './inputs';
+
+interface ItemActionsProps {
+  index: number;
+  itemCount: number;
+  onMove: (fromIndex: number, toIndex: number) => void;
+  onRemove: (index: number) => void;
+}
+
+export function ItemActions({ index, itemCount, onMove, onRemove }: ItemActionsProps) {
+  return (
+    <Stack direction="row" sx={{ ml: 'auto' }}>
+      <IconButton
+        title={t('action.move_up')}
+        disabled={index === 0}
+        onClick={() => onMove(index, index - 1)}
+      >
+        <Icon name="arrow-up" size={18} />
+      </IconButton>
+      <IconButton
+        title={t('action.move_down')}
+        disabled={index === itemCount - 1}
+        onClick={() => onMove(index, index + 1)}
+      >
+        <Icon name="arrow-down" size={18} />
+      </IconButton>
+      <IconButton title={t('action.remove')} color="error" onClick={() => onRemove(index)}>
+        <Icon name="trash-outline" size={18} />
+      </IconButton>
+    </Stack>
+  );
+}
+
+interface ListInputProps {
+  source: string;
+  /** Followed by the item's number in its heading. */
+  itemLabel: string;
+  renderItem: (itemPath: string, index: number) => ReactNode;
+  renderAddButton: (append: (item: object) => void) => ReactNode;
+}
+
+/** An ordered list of objects, each in a labelled group. */
+export function ListInput({ source, itemLabel, renderItem, renderAddButton }: ListInputProps) {
+  const { fields, append, move, remove } = useFieldArray({ name: source });
+  return (
+    <Box>
+      {fields.map(({ id }, index) => (
+        <Box
+          key={id}
+          role="group"
+          aria-label={`${itemLabel} ${index + 1}`}
+          sx={{ mb: 1.5, border: 1, borderColor: 'divider', borderRadius: 1.5, overflow: 'hidden' }}
+        >
+          <Stack
+            direction="row"
+            sx={{ alignItems: 'center', pl: 2, pr: 1, py: 0.25, bgcolor: 'background.default' }}
+          >
+            <Typography variant="h3">{`${itemLabel} ${index + 1}`}</Typography>
+            <ItemActions index={index} itemCount={fields.length} onMove={move} onRemove={remove} />
+          </Stack>
+          <Box sx={{ px: 2, pt: 2, pb: 0.5 }}>{renderItem(`${source}.${index}`, index)}</Box>
+        </Box>
+      ))}
+      <PathErrors paths={[source]} />
+      {renderAddButton(append)}
+    </Box>
+  );
+}
+
+export function AddItemButton({ label, onClick }: { label: string; onClick: () => void }) {
+  return (
+    <Button variant="outlined" startIcon={<Icon name="add" />} onClick={onClick} sx={{ mb: 1 }}>
+      {label}
+    </Button>
+  );
+}

@@ -1,0 +1,76 @@
+import {
+  Alert,
+  AlertTitle,
+  Stack,
+  Table,
+  TableBody,
+  TableCell,
+  TableHead,
+  TableRow,
+} from '@mui/material';
+import type { Schemas } from '../../../../src/api/types';
+import { ApiError, hasErrorCode } from '../../api/ApiError';
+import { DetailList } from '../../components/DetailList';
+import { t } from '../../i18n';
+import { formatCount } from '../../i18n/format';
+
+const COUNT_NAMES = [
+  'row_count',
+  'added_count',
+  'updated_count',
+  'unchanged_count',
+  'removed_count',
+] as const;
+const ERROR_COLUMNS = ['line', 'column', 'value', 'message'] as const;
+
+export function ImportCounts({ result }: { result: Schemas['ImportResult'] }) {
+  return (
+    <Stack sx={{ gap: 2 }}>
+      <Alert severity="success">{t('datasets.imported')}</Alert>
+      <DetailList
+        minWidth={130}
+        details={COUNT_NAMES.map(name => ({
+          label: t(`datasets.${name}`),
+          value: formatCount(result[name]),
+        }))}
+      />
+    </Stack>
+  );
+}
+
+export function ImportFailure({ error }: { error: Error }) {
+  const lineErrors = error instanceof ApiError ? error.lineErrors : [];
+  return (
+    <>
+      <Alert severity="error" sx={{ mt: 2 }}>
+        {/* Without a reply, the server may have committed the import. */}
+        <AlertTitle>
+          {t(hasErrorCode(error, 'unreachable') ? 'datasets.unconfirmed' : 'datasets.refused')}
+        </AlertTitle>
+        {error.message}
+      </Alert>
+      {lineErrors.length > 0 && (
+        <Table size="small">
+          <TableHead>
+            <TableRow>
+              {ERROR_COLUMNS.map(name => (
+                <TableCell key={name}>{t(`datasets.error_${name}`)}</TableCell>
+              ))}
+            </TableRow>
+          </TableHead>
+          <TableBody>
+            {lineErrors.map((lineError, index) => (
+              <TableRow key={index}>
+                {ERROR_COLUMNS.map(name => (
+                  <TableCell key={name} sx={{ maxWidth: 240, overflowWrap: 'break-word' }}>
+                    {lineError[name]}
+                  </TableCell>
+                ))}
+              </TableRow>
+            ))}
+          </TableBody>
+        </Table>
+      )}
+    </>
+  );
+}

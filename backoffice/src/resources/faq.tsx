@@ -1,0 +1,35 @@
+import type { Schemas } from '../../../src/api/types';
+import { Section } from '../components/Page';
+import { RecordList, type Column } from '../components/RecordList';
+import { createEditorPages } from '../forms/createEditorPages';
+import { LocalizedInput, SortInput } from '../forms/inputs';
+import { LocalizedRichTextInput } from '../forms/LocalizedRichTextInput';
+import { localize, t } from '../i18n';
+
+type FaqItem = Schemas['StaffFaqItem'];
+
+const COLUMNS: Column<FaqItem>[] = [
+  { label: t('faq.question'), isWide: true, render: item => localize(item.question) },
+  { label: t('faq.topic'), render: item => localize(item.topic) },
+  { label: t('field.sort'), render: item => item.sort },
+];
+
+function FaqInputs() {
+  return (
+    <Section title={t('editor.content')} hint={t('editor.languages_hint')}>
+      <LocalizedInput source="topic" label={t('faq.topic')} hint={t('faq.topic_hint')} isRequired />
+      <LocalizedInput source="question" label={t('faq.question')} isRequired multiline />
+      <LocalizedRichTextInput source="answer_html" label={t('faq.answer')} />
+      <SortInput />
+    </Section>
+  );
+}
+
+export const faqPages = {
+  list: () => <RecordList columns={COLUMNS} />,
+  ...createEditorPages<FaqItem>({
+    Inputs: FaqInputs,
+    createTitle: t('faq.create'),
+    getTitle: item => localize(item.question),
+  }),
+};

@@ -1,0 +1,48 @@
+import { TextInput } from 'react-admin';
+import type { Schemas } from '../../../src/api/types';
+import { Row, Section } from '../components/Page';
+import { RecordList, type Column } from '../components/RecordList';
+import { createEditorPages } from '../forms/createEditorPages';
+import { LocalizedInput, SortInput } from '../forms/inputs';
+import { localize, t } from '../i18n';
+
+type MediaContact = Schemas['StaffMediaContact'];
+
+const COLUMNS: Column<MediaContact>[] = [
+  { label: t('media-contacts.role'), isWide: true, render: contact => localize(contact.role) },
+  {
+    label: t('media-contacts.person'),
+    isWide: true,
+    render: contact => localize(contact.person_title),
+  },
+  { label: t('field.phone'), render: contact => contact.phone },
+  { label: t('field.email'), render: contact => contact.email },
+];
+
+function MediaContactInputs() {
+  return (
+    <Section title={t('editor.content')} hint={t('editor.languages_hint')}>
+      <LocalizedInput source="role" label={t('media-contacts.role')} isRequired />
+      <LocalizedInput source="person_title" label={t('media-contacts.person')} isRequired />
+      <Row>
+        <TextInput
+          source="phone"
+          type="tel"
+          label={t('field.phone')}
+          helperText={t('media-contacts.channel_hint')}
+        />
+        <TextInput source="email" type="email" label={t('field.email')} />
+      </Row>
+      <SortInput />
+    </Section>
+  );
+}
+
+export const mediaContactPages = {
+  list: () => <RecordList columns={COLUMNS} />,
+  ...createEditorPages<MediaContact>({
+    Inputs: MediaContactInputs,
+    createTitle: t('media-contacts.create'),
+    getTitle: contact => localize(contact.role),
+  }),
+};

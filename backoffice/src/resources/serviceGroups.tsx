@@ -1,0 +1,32 @@
+import type { Schemas } from '../../../src/api/types';
+import { Section } from '../components/Page';
+import { RecordList, type Column } from '../components/RecordList';
+import { createEditorPages } from '../forms/createEditorPages';
+import { LocalizedInput, SortInput } from '../forms/inputs';
+import { localize, t } from '../i18n';
+
+type ServiceGroup = Schemas['StaffServiceGroup'];
+
+const COLUMNS: Column<ServiceGroup>[] = [
+  { label: t('field.name'), isWide: true, render: group => localize(group.title) },
+  { label: t('field.sort'), render: group => group.sort },
+];
+
+function ServiceGroupInputs() {
+  return (
+    <Section title={t('editor.content')} hint={t('editor.languages_hint')}>
+      <LocalizedInput source="title" label={t('field.name')} isRequired />
+      <SortInput />
+    </Section>
+  );
+}
+
+export const serviceGroupPages = {
+  list: () => <RecordList columns={COLUMNS} />,
+  ...createEditorPages<ServiceGroup>({
+    Inputs: ServiceGroupInputs,
+    createTitle: t('service-groups.create'),
+    getTitle: group => localize(group.title),
+    defaultValues: { sort: 1000 },
+  }),
+};

@@ -1,0 +1,79 @@
+import { Stack } from '@mui/material';
+import type { Schemas } from '../../../../src/api/types';
+import { Badge } from '../../components/Badge';
+import { IconBadge } from '../../components/Icon';
+import { RecordList, SelectFilter, type Column } from '../../components/RecordList';
+import { createEditorPages } from '../../forms/createEditorPages';
+import { useRecordChoices } from '../../forms/inputs';
+import { localize, t, toChoices } from '../../i18n';
+import { SERVICE_KIND_LABELS, SERVICE_STATUS_LABELS } from '../../i18n/serviceLabels';
+import { buildServiceInput, type ServiceValues } from './serviceDefinition';
+import { ServiceInputs } from './ServiceInputs';
+
+const STATUS_TONES = { active: 'success', paused: 'warning', hidden: 'neutral' } as const;
+
+function ServiceList() {
+  const { choices: groups } = useRecordChoices<Schemas['StaffServiceGroup']>(
+    'service-groups',
+    group => group.title,
+  );
+  const columns: Column<ServiceValues>[] = [
+    {
+      label: t('field.name'),
+      isWide: true,
+      render: ({ icon, color, title }) => (
+        <Stack component="span" direction="row" sx={{ alignItems: 'center', gap: 1.5 }}>
+          <IconBadge name={icon} color={color} />
+          {localize(title)}
+        </Stack>
+      ),
+    },
+    { label: t('field.kind'), render: service => localize(SERVICE_KIND_LABELS[service.kind]) },
+    {
+      label: t('services.group'),
+      render: service => groups.find(({ id }) => id === service.group_id)?.name,
+    },
+    { label: t('field.sort'), render: service => service.sort },
+    {
+      label: t('field.status'),
+      render: ({ status = 'active' }) => (
+        <Badge tone={STATUS_TONES[status]} label={localize(SERVICE_STATUS_LABELS[status])} />
+      ),
+    },
+  ];
+  return (
+    <RecordList
+      columns={columns}
+      filters={
+        <>
+          <SelectFilter
+            source="kind"
+            label={t('field.kind')}
+            choices={toChoices(SERVICE_KIND_LABELS)}
+          />
+          <SelectFilter source="group_id" label={t('services.group')} choices={groups} />
+        </>
+      }
+    />
+  );
+}
+
+export const servicePages = {
+  list: ServiceList,
+  ...createEditorPages<ServiceValues>({
+    Inputs: ServiceInputs,
+    createTitle: t('services.create'),
+    getTitle: service => localize(service.title),
+    defaultValues: {
+      kind: 'form',
+      status: 'active',
+      layout: 'row',
+      icon: 'document-text',
+      color: 'primary',
+      sort: 1000,
+      config: { fields: [], result_fields: [] },
+    },
+    transform: buildServiceInput,
+    canDelete: false,
+  }),
+};
