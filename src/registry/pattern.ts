@@ -6,8 +6,9 @@ function compilePattern(pattern: string): RegExp {
 
 function canCompilePattern(pattern: string): boolean {
   try {
-    // Compiled bare as well: the anchoring group would balance a pattern such as `a)(b`.
-    return !!new RegExp(pattern, 'u') && !!compilePattern(pattern);
+    // Compiled without anchors: the anchoring group would balance a pattern such as `a)(b`.
+    new RegExp(pattern, 'u');
+    return true;
   } catch {
     return false;
   }

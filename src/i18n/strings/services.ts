@@ -15,8 +15,8 @@ export const services = {
   optionalLabel: { sr: '{{label}} (необавезно)', en: '{{label}} (optional)' },
 
   lookupHint: {
-    sr: 'Унесите податке тачно онако како су уписани.',
-    en: 'Enter the details exactly as they are written.',
+    sr: 'Унесите податке да бисте претражили службену евиденцију.',
+    en: 'Enter the details to search the official records.',
   },
   lookupFound: { sr: 'Запис је пронађен', en: 'Record found' },
   lookupNotFound: { sr: 'Запис није пронађен', en: 'No record found' },

@@ -7,9 +7,9 @@ export const lookupKind = defineKind({
     // Together the fields are the row's key, so none can be left out.
     fields: v.pipe(
       fieldsSchema,
-      v.mapItems(field => ({ ...field, required: field.type !== 'switch' })),
+      v.mapItems(field => ({ ...field, required: true })),
     ),
-    not_found_text: v.nullish(v.string()),
+    not_found_text: v.optional(v.string()),
   }),
   getRoute: ({ id }) => ({ name: 'ServiceLookup', params: { serviceId: id } }),
 });

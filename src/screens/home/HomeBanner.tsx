@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { SearchField } from '../../components/SearchField';
 import { useAuthorityName } from '../../hooks/useAuthorityName';
+import { useIsLargeText } from '../../hooks/useTextWidth';
 import { createStyles, GUTTER, spacing } from '../../theme';
 import { ReportsHomeNotice } from '../reports/ReportsHomeNotice';
 import { Skyline } from './Skyline';
@@ -19,14 +20,23 @@ export function HomeBanner({ searchText, onSearchTextChange }: HomeBannerProps) 
   const { t } = useTranslation();
   const styles = useStyles();
   const authorityName = useAuthorityName();
+  const isLargeText = useIsLargeText();
+  // With large text, the greeting and the keyboard would leave no room for results.
+  const hasGreeting = !isLargeText || searchText === '';
   return (
     <View style={styles.header}>
       <View style={styles.banner}>
         <Skyline />
-        <AppText role="heading" variant="title" color="onDark">
-          {t('home.greeting')}
-        </AppText>
-        <AppText color="onDarkSecondary">{authorityName}</AppText>
+        {hasGreeting && (
+          <>
+            <AppText role="heading" variant="title" color="onDark">
+              {t('home.greeting')}
+            </AppText>
+            <AppText variant={isLargeText ? 'caption' : 'body'} color="onDarkSecondary">
+              {authorityName}
+            </AppText>
+          </>
+        )}
       </View>
       <View style={styles.overlap}>
         <SearchField
@@ -48,6 +58,7 @@ const useStyles = createStyles(colors => ({
     paddingHorizontal: GUTTER,
     paddingTop: spacing.sm,
     paddingBottom: spacing.lg + SEARCH_OVERLAP,
+    overflow: 'hidden',
     backgroundColor: colors.bannerStart,
   },
   overlap: { gap: spacing.md, marginTop: -SEARCH_OVERLAP, paddingHorizontal: GUTTER },

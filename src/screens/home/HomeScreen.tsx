@@ -3,7 +3,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useIsRestoring, useQueryClient } from '@tanstack/react-query';
 import { useDeferredValue, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, RefreshControl, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, RefreshControl, View } from 'react-native';
 import { ARTICLES_PATH } from '../../api/articles';
 import { describeRequestError } from '../../components/describeRequestError';
 import { Outcome } from '../../components/Outcome';
@@ -48,6 +48,7 @@ export function HomeScreen() {
   const [typedText, setTypedText] = useState('');
   const searchText = useDeferredValue(typedText.trim());
   const items = useHomeItems(groups, searchText);
+  const [isScrolled, setIsScrolled] = useState(false);
   const listRef = useRef<FlashListRef<HomeItem>>(null);
   useScrollToTop(listRef);
 
@@ -62,7 +63,7 @@ export function HomeScreen() {
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <ScreenStatusBar isOnDark />
-      <HomeTopBar />
+      <HomeTopBar hasDivider={isScrolled} />
       <View style={styles.body}>
         <View style={styles.overscroll} />
         <FlashList
@@ -73,7 +74,8 @@ export function HomeScreen() {
           getItemType={getItemType}
           maintainVisibleContentPosition={{ disabled: true }}
           keyboardShouldPersistTaps="handled"
-          keyboardDismissMode="on-drag"
+          onScrollBeginDrag={() => Keyboard.dismiss()}
+          onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > spacing.sm)}
           contentContainerStyle={styles.content}
           refreshControl={<RefreshControl tintColor={colors.onDark} {...pullToRefresh} />}
           ListHeaderComponent={

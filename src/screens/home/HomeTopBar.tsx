@@ -1,27 +1,46 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { Logo } from '../../components/Logo';
-import { useTextWidth } from '../../hooks/useTextWidth';
-import { createStyles, GUTTER, radius, spacing } from '../../theme';
+import { useDevice } from '../../hooks/useRuntime';
+import { createStyles, GUTTER, radius, spacing, typography } from '../../theme';
+import { estimateTextWidth } from './estimateTextWidth';
 
-/** Below this text width, the app's name gives its room to the Emergency button. */
-const MIN_APP_NAME_WIDTH = 340;
+/** The width of everything in the bar but its two texts: gutters, gaps, the logo and the icons. */
+const NON_TEXT_WIDTH = 182;
 
-export function HomeTopBar() {
+/** The app's name, and then the logo and the icon, give their room to the Emergency label. */
+function useVisibleParts() {
+  const { t } = useTranslation();
+  const { width } = useWindowDimensions();
+  const fontScale = useDevice().display.getFontScale();
+  const labelWidth = estimateTextWidth(t('home.emergency'), typography.labelStrong.fontSize);
+  const nameWidth = estimateTextWidth(t('common.appName'), typography.heading.fontSize);
+  const freeWidth = (width - NON_TEXT_WIDTH) / fontScale - labelWidth;
+  return { hasGraphics: freeWidth >= 0, hasAppName: freeWidth >= nameWidth };
+}
+
+/** `hasDivider` separates the bar from scrolled content, which is as dark as it in the dark theme. */
+export function HomeTopBar({ hasDivider }: { hasDivider: boolean }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  const hasAppName = useTextWidth() >= MIN_APP_NAME_WIDTH;
+  const { hasGraphics, hasAppName } = useVisibleParts();
   return (
-    <View style={[styles.bar, { paddingTop: insets.top + spacing.sm + 2 }]}>
+    <View
+      style={[
+        styles.bar,
+        hasDivider && styles.divided,
+        { paddingTop: insets.top + spacing.sm + 2 },
+      ]}
+    >
       <View style={styles.brand}>
-        <Logo height={28} />
+        {hasGraphics && <Logo height={28} />}
         {hasAppName && (
           <AppText variant="heading" color="onDark">
             {t('common.appName')}
@@ -31,7 +50,7 @@ export function HomeTopBar() {
       <Button
         isCompact
         variant="emergency"
-        icon="call"
+        icon={hasGraphics ? 'call' : undefined}
         label={t('home.emergency')}
         onPress={() => navigation.navigate('Tabs', { screen: 'Emergency' })}
         style={styles.emergency}
@@ -54,8 +73,11 @@ const useStyles = createStyles(colors => ({
     gap: spacing.sm,
     paddingHorizontal: GUTTER,
     paddingBottom: spacing.sm + 2,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.transparent,
     backgroundColor: colors.bannerStart,
   },
+  divided: { borderBottomColor: colors.onDarkTint },
   brand: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm + 2 },
-  emergency: { paddingRight: spacing.lg, borderRadius: radius.pill },
+  emergency: { paddingHorizontal: spacing.md + 2, borderRadius: radius.pill },
 }));

@@ -46,7 +46,10 @@ const ARRANGEMENTS: Record<CellShape, Arrangement[]> = {
 const TITLE_METRICS: Record<CellShape, { fontSize: number; inset: number }> = {
   tile: { fontSize: typography.tile.fontSize, inset: spacing.sm },
   card: { fontSize: typography.bodyStrong.fontSize, inset: spacing.xxl + spacing.xs },
-  compact: { fontSize: typography.label.fontSize, inset: COMPACT_ICON_SIZE + spacing.xxl + 4 },
+  compact: {
+    fontSize: typography.label.fontSize,
+    inset: COMPACT_ICON_SIZE + spacing.xxl + spacing.xs,
+  },
   row: { fontSize: typography.bodyStrong.fontSize, inset: 0 },
 };
 
@@ -67,23 +70,30 @@ function splitIntoRuns<Item>(items: Item[], getKey: (item: Item) => CellShape) {
   return runs;
 }
 
-function fitsColumn({ title }: Service, { shape, columnCount }: Arrangement, viewport: Viewport) {
+function fitsColumn(
+  { title, description }: Service,
+  { shape, columnCount }: Arrangement,
+  viewport: Viewport,
+) {
   const { fontSize, inset } = TITLE_METRICS[shape];
-  const availableWidth = (viewport.width - 2 * GUTTER) / columnCount - inset;
-  const measureText = (text: string) => estimateTextWidth(text, fontSize * viewport.fontScale);
+  const columnWidth = (viewport.width - 2 * GUTTER) / columnCount;
+  const availableWidth = (columnWidth - inset) / viewport.fontScale;
+  const fitsWords = (text: string, size: number) =>
+    text.split(/\s+/).every(word => estimateTextWidth(word, size) <= availableWidth);
   return (
-    title.split(/\s+/).every(word => measureText(word) <= availableWidth) &&
-    measureText(title) <= availableWidth * MAX_TITLE_LINE_COUNT
+    fitsWords(title, fontSize) &&
+    estimateTextWidth(title, fontSize) <= availableWidth * MAX_TITLE_LINE_COUNT &&
+    (shape !== 'card' || fitsWords(description ?? '', typography.caption.fontSize))
   );
 }
 
 function chooseArrangement(shape: CellShape, services: Service[], viewport: Viewport): Arrangement {
-  // Four tiles make a square, not a full line and a single tile.
-  const maxColumnCount = services.length === 4 ? 2 : services.length;
+  // Four tiles make a square and three make rows, not one full line above a single tile.
+  const isBalanced = ({ columnCount }: Arrangement) =>
+    services.length >= columnCount && (shape !== 'tile' || services.length !== columnCount + 1);
   const arrangement = ARRANGEMENTS[shape].find(
     candidate =>
-      candidate.columnCount <= maxColumnCount &&
-      services.every(service => fitsColumn(service, candidate, viewport)),
+      isBalanced(candidate) && services.every(service => fitsColumn(service, candidate, viewport)),
   );
   return arrangement ?? ROWS;
 }

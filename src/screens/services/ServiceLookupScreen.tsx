@@ -37,7 +37,7 @@ function LookupForm({ service }: { service: ServiceOfKind<'lookup'> }) {
     <CheckForm
       title={title}
       explanation={description ?? t('services.lookupHint')}
-      notFoundText={config.not_found_text || t('services.lookupNotFound')}
+      notFound={{ title: t('services.lookupNotFound'), explanation: config.not_found_text }}
       check={check}
     >
       <ServiceFields fields={config.fields} form={form} onSearch={check.submit} />
