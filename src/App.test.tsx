@@ -49,6 +49,17 @@ describe('content sync', () => {
     expect(server.getRequests('GET /units')).toHaveLength(2);
   });
 
+  it("refreshes fresh units after the phone's language has changed", async () => {
+    const environment = await launchWithContent();
+
+    await relaunchApp(
+      environment,
+      () => (environment.device.locale.getLanguageTags = () => ['sr']),
+    );
+
+    expect(environment.server.getRequests('GET /units')[1].params.script).toBe('cyrillic');
+  });
+
   it('keeps cached content that the server confirms with 304', async () => {
     const environment = await launchWithContent();
     environment.server.setReply('GET /units', { status: 304 });
