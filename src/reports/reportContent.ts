@@ -1,11 +1,16 @@
 import { v4 as createUuid } from 'uuid';
 import type { Schemas } from '../api/types';
-import { REPORT_FORMAT_VERSION, type Report, type ReportValues } from '../stores/reportRecord';
+import {
+  REPORT_FORMAT_VERSION,
+  type Report,
+  type ReportValues,
+  type ServiceDefinition,
+} from '../stores/reportRecord';
 import { normalizeText } from '../utils/text';
 
 export interface DraftTemplate {
   kind: Report['kind'];
-  service?: Schemas['FormService'];
+  service?: ServiceDefinition;
   linkedNoticeId?: string;
 }
 

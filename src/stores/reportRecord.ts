@@ -22,6 +22,11 @@ const valuesSchema = v.object({
   answers: v.record(v.string(), v.optional(v.union([v.string(), v.boolean()]))),
 });
 
+export type ServiceDefinition = Pick<
+  Schemas['FormService'],
+  'id' | 'version' | 'title' | 'icon' | 'color' | 'config'
+>;
+
 const serviceShape = v.object({
   id: v.string(),
   version: v.number(),
@@ -42,7 +47,7 @@ export const reportSchema = v.object({
   localId: v.pipe(v.string(), v.uuid()),
   kind: v.picklist(['crime', 'corruption', 'feedback', 'service']),
   /** The definition that a `service` report began with. */
-  service: v.nullable(v.custom<Schemas['FormService']>(input => v.is(serviceShape, input))),
+  service: v.nullable(v.custom<ServiceDefinition>(input => v.is(serviceShape, input))),
   values: valuesSchema,
   editedAt: v.number(),
   status: v.picklist(['draft', 'queued', 'sending', 'sent', 'failed']),

@@ -40,12 +40,18 @@ export function buildMessage(
   return { id: 'message-1', author: 'police', text: POLICE_QUESTION, created_at, ...overrides };
 }
 
+interface ReviewOptions {
+  status?: Schemas['ReviewStatus'];
+  changedAt?: number;
+  messages?: Schemas['ReportMessage'][];
+}
+
 /** A review that reached `status` at `changedAt`. */
 export function buildReview({
-  status = 'in_review' as Schemas['ReviewStatus'],
+  status = 'in_review',
   changedAt = Date.now(),
-  messages = [] as Schemas['ReportMessage'][],
-} = {}): Schemas['ReportStatus'] {
+  messages = [],
+}: ReviewOptions = {}): Schemas['ReportStatus'] {
   const changed_at = new Date(changedAt).toISOString();
   const status_history = [...new Set(['received' as const, status])].map(each => ({
     status: each,

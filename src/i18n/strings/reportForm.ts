@@ -7,10 +7,8 @@ export const reportForm = {
 
   draftSaved: { sr: 'Сачувано', en: 'Draft saved' },
   notSaved: { sr: 'Није сачувано', en: 'Not saved' },
-  notSavedHint: {
-    sr: 'Ослободите простор на телефону и не затварајте апликацију до тада.',
-    en: 'Free up space on this phone, and keep the app open until then.',
-  },
+  notSavedHint: { sr: 'Ослободите простор на телефону.', en: 'Free up space on this phone.' },
+  notSavedShort: { sr: 'Није сачувано. Ослободите простор.', en: 'Not saved. Free up space.' },
   earlierDraft: { sr: 'Имате започет нацрт', en: 'You have a draft' },
   continueDraft: { sr: 'Наставите', en: 'Continue' },
   mayBeDelivered: {

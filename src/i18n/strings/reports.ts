@@ -86,6 +86,10 @@ export const reports = {
     en: 'It is no longer on this phone. Remove it from the report, or add it again.',
   },
   rejectedTitle: { sr: 'Пријава није прихваћена', en: 'Report not accepted' },
+  queuedUnconfirmedNotice: {
+    sr: 'Полиција још није потврдила пријаву на чекању. Шаље се поново док је апликација отворена и на мрежи.',
+    en: 'The police have not confirmed your queued report yet. It is sent again while the app is open and online.',
+  },
   queuedNotice: {
     sr: 'Полиција још нема вашу пријаву на чекању. Шаље се док је апликација отворена и на мрежи.',
     en: 'The police do not have your queued report yet. It is sent while the app is open and online.',
@@ -155,7 +159,7 @@ export const reports = {
   replySending: { sr: 'Шаље се…', en: 'Sending…' },
   replyNotSent: { sr: 'Није послато', en: 'Not sent' },
 
-  home_failed: { sr: 'Пријава није послата', en: 'A report was not sent' },
+  home_failed: { sr: 'Слање пријаве није успјело', en: 'Sending a report failed' },
   home_failedHint: { sr: 'Отворите је и покушајте поново.', en: 'Open it to try again.' },
   home_new_reply: { sr: 'Нов одговор полиције', en: 'New reply from the police' },
   home_new_replyHint: {

@@ -15,16 +15,18 @@ import { ReportCard } from './ReportCard';
 function ListNotices({ reports }: { reports: Report[] }) {
   const { t } = useTranslation();
   const hasUnreadableReports = useReports(state => state.hasUnreadableReports);
-  const hasQueuedReport = reports.some(report => report.status === 'queued');
+  const queuedReports = reports.filter(report => report.status === 'queued');
+  const hasQueuedReport = queuedReports.length > 0;
+  const queuedKey = queuedReports.some(report => report.wasAttempted)
+    ? 'reports.queuedUnconfirmedNotice'
+    : 'reports.queuedNotice';
   return (
     (hasUnreadableReports || hasQueuedReport) && (
       <View style={styles.notices}>
         {hasUnreadableReports && (
           <Notice tone="warning" icon="warning" text={t('reports.unreadable')} />
         )}
-        {hasQueuedReport && (
-          <Notice tone="warning" icon="cloud-offline" text={t('reports.queuedNotice')} />
-        )}
+        {hasQueuedReport && <Notice tone="warning" icon="cloud-offline" text={t(queuedKey)} />}
       </View>
     )
   );

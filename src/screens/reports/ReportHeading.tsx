@@ -4,10 +4,12 @@ import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { IconBadge } from '../../components/IconBadge';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
-import { useIsLargeText } from '../../hooks/useTextWidth';
+import { useIsLargeText, useTextWidth } from '../../hooks/useTextWidth';
 import type { Report } from '../../stores/reportRecord';
 import { spacing } from '../../theme';
 import { describeKind, STATUS_APPEARANCES, type DisplayStatus } from './reportPresentation';
+
+const MIN_INLINE_BADGE_WIDTH = 350;
 
 /** "Today, 09:38 · 2 photos", or with a reference "R-2027-480184 · Today, 09:38". */
 export function useReportCaption({ receipt, editedAt, values }: Report): string {
@@ -26,11 +28,12 @@ interface ReportHeadingProps {
   status: DisplayStatus;
 }
 
-/** The badge moves below the title when the two do not fit on one line. */
 export function ReportHeading({ report, caption, status }: ReportHeadingProps) {
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
+  const isBadgeInline = useTextWidth() >= MIN_INLINE_BADGE_WIDTH;
   const { icon, tone, title } = describeKind(report, t);
+  const badge = <Badge {...STATUS_APPEARANCES[status]} label={t(`reports.status_${status}`)} />;
   return (
     <View style={styles.heading}>
       {!isLargeText && <IconBadge icon={icon} tone={tone} />}
@@ -39,13 +42,12 @@ export function ReportHeading({ report, caption, status }: ReportHeadingProps) {
           <AppText variant="bodyStrong" style={styles.title}>
             {title}
           </AppText>
-          <Badge {...STATUS_APPEARANCES[status]} label={t(`reports.status_${status}`)} />
+          {isBadgeInline && badge}
         </View>
-        {!!caption && (
-          <AppText variant="caption" color="textSecondary">
-            {caption}
-          </AppText>
-        )}
+        <AppText variant="caption" color="textSecondary">
+          {caption}
+        </AppText>
+        {!isBadgeInline && <View style={styles.badgeLine}>{badge}</View>}
       </View>
     </View>
   );
@@ -56,11 +58,10 @@ const styles = StyleSheet.create({
   text: { flex: 1, alignSelf: 'center', gap: 2 },
   titleLine: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: spacing.sm,
-    rowGap: 2,
   },
   title: { flexShrink: 1 },
+  badgeLine: { flexDirection: 'row', marginTop: spacing.xs },
 });

@@ -41,7 +41,10 @@ export function getDisplayStatus(report: Report): DisplayStatus {
   if (hasNewReply(report)) {
     return 'new_reply';
   }
-  return report.unsentReplies.length > 0 ? 'unsent_reply' : getProgressStatus(report);
+  const hasUnsentEdit = report.receipt?.isEarlierVersion && report.replyDraft !== '';
+  return hasUnsentEdit || report.unsentReplies.length > 0
+    ? 'unsent_reply'
+    : getProgressStatus(report);
 }
 
 export function describeKind(

@@ -70,6 +70,8 @@ function UnsentBubble({ localId, reply }: { localId: string; reply: UnsentReply 
       {failure && (
         <AppText variant="caption" color="danger">
           {failure.title}
+          {'\n'}
+          {failure.explanation}
         </AppText>
       )}
       {!isSending && (

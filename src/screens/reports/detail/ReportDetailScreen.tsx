@@ -7,12 +7,14 @@ import { Screen } from '../../../components/Screen';
 import { ScreenScrollView } from '../../../components/ScreenScrollView';
 import { SectionTitle } from '../../../components/SectionTitle';
 import { useIsScreenActive } from '../../../hooks/useIsScreenActive';
+import { useLinks } from '../../../hooks/useLinks';
 import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
 import { useReport, useReportsStore } from '../../../hooks/useReports';
 import { useReviewRefresh } from '../../../hooks/useReviewRefresh';
 import type { StackScreenProps } from '../../../navigation/types';
 import { getReview, hasNewReply, markRepliesRead } from '../../../reports/reportReview';
 import type { Report } from '../../../stores/reportRecord';
+import { spellOut } from '../../../utils/text';
 import { DeleteReportDialog } from '../DeleteReportDialog';
 import { FailedReportButtons } from '../FailedReportButtons';
 import { useDeliveryDescription } from '../useDeliveryDescription';
@@ -29,6 +31,13 @@ interface DetailLayoutProps {
   children: ReactNode;
 }
 
+function CopyReferenceButton({ reference }: { reference: string }) {
+  const { t } = useTranslation();
+  const { copyText } = useLinks();
+  const label = `${t('reports.copyReference')}, ${spellOut(reference)}`;
+  return <IconButton icon="copy-outline" label={label} onPress={() => copyText(reference)} />;
+}
+
 function DetailLayout({ report, footer, children }: DetailLayoutProps) {
   const { t } = useTranslation();
   const { navigation } = useReportNavigation();
@@ -43,7 +52,12 @@ function DetailLayout({ report, footer, children }: DetailLayoutProps) {
   return (
     <Screen
       title={report.receipt?.reference ?? t('reports.unsentReport')}
-      headerAction={deleteButton}
+      headerAction={
+        <>
+          {report.receipt && <CopyReferenceButton reference={report.receipt.reference} />}
+          {deleteButton}
+        </>
+      }
       footer={footer}
     >
       {children}

@@ -27,7 +27,7 @@ export function DraftSavedMark({ localId }: { localId: string }) {
       aria-hidden={!isSaved}
       style={[styles.mark, !isSaved && styles.hidden]}
     >
-      <Icon name={hasLabel ? 'checkmark' : 'save-outline'} size={16} color="textSecondary" />
+      <Icon name="checkmark" size={16} color="textSecondary" />
       {hasLabel && (
         <AppText variant="caption" color="textSecondary">
           {t('reportForm.draftSaved')}

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/Card';
 import { DateField } from '../../../components/form/DateField';
 import { TextField } from '../../../components/form/TextField';
+import { useIsLargeText } from '../../../hooks/useTextWidth';
 import { PLACE_LIMITS } from '../../../reports/reportLimits';
 import { validateEventTime } from '../../../reports/reportValidation';
 import { validateLength } from '../../../utils/validation';
@@ -10,6 +11,7 @@ import { LocationField } from './LocationField';
 
 export function EventCard({ form }: ReportFieldsProps) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   return (
     <Card>
       <TextField
@@ -17,7 +19,7 @@ export function EventCard({ form }: ReportFieldsProps) {
         name="placeText"
         icon="location-outline"
         label={t('reportForm.place')}
-        placeholder={t('reportForm.placePlaceholder')}
+        placeholder={isLargeText ? undefined : t('reportForm.placePlaceholder')}
         validate={text => validateLength(text, PLACE_LIMITS)}
       />
       <LocationField form={form} />
