@@ -6,7 +6,10 @@ import (
 	"errors"
 	"fmt"
 	"io"
+	"maps"
 	"net/http"
+	"regexp"
+	"slices"
 	"strconv"
 	"unicode/utf8"
 
@@ -17,6 +20,9 @@ const (
 	maxCitizenBodyBytes = 64 << 10
 	maxStaffBodyBytes   = 1 << 20
 )
+
+// embeddedStructPattern matches the Go type names that encoding/json puts in a property's path.
+var embeddedStructPattern = regexp.MustCompile(`\b[A-Z]\w*\.`)
 
 type listResponse[T any] struct {
 	Items []T `json:"items"`
@@ -59,13 +65,32 @@ func unmarshalJSON(body []byte, target any) error {
 		return errMalformedRequest
 	}
 	err := json.Unmarshal(body, target)
-	if _, isDomainError := errors.AsType[*domain.Error](err); err == nil || isDomainError {
-		return err
+	if err == nil {
+		return nil
 	}
 	if typeError, ok := errors.AsType[*json.UnmarshalTypeError](err); ok && typeError.Field != "" {
-		return newMalformedFieldError(typeError.Field, domain.CodeInvalidType)
+		return newMalformedFieldError(embeddedStructPattern.ReplaceAllString(typeError.Field, ""), domain.CodeInvalidType)
+	}
+	if name := findUndecodableProperty(body, target); name != "" {
+		return newMalformedFieldError(name, domain.CodeInvalidFormat)
 	}
 	return errMalformedRequest
+}
+
+// findUndecodableProperty returns the first property of body that target refuses, or "".
+// encoding/json gives no path for a value that its type's own decoder refuses, such as a time.
+func findUndecodableProperty(body []byte, target any) string {
+	var properties map[string]json.RawMessage
+	if json.Unmarshal(body, &properties) != nil {
+		return ""
+	}
+	for _, name := range slices.Sorted(maps.Keys(properties)) {
+		property, err := json.Marshal(map[string]json.RawMessage{name: properties[name]})
+		if err != nil || json.Unmarshal(property, target) != nil {
+			return name
+		}
+	}
+	return ""
 }
 
 func newMalformedFieldError(path string, code domain.Code) error {
