@@ -118,3 +118,10 @@ func TestCreateStaffNote_StoresRetryOnceWithItsAuthor(t *testing.T) {
 	require.Len(t, notes, 1)
 	assert.Equal(t, f.triage.account.Email, notes[0].AuthorEmail)
 }
+
+func TestListStaffReports_FindsReferenceWithoutItsLetter(t *testing.T) {
+	f := newReportFixture(t)
+	report := f.sendReport(buildCrimeReport(nil))
+
+	assert.Equal(t, []string{report.reference}, f.triage.listReferences("?q="+report.reference[len("R-"):]))
+}

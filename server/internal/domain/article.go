@@ -53,6 +53,8 @@ func (a *Article) Normalize() FieldErrors {
 	errs.normalizeRequiredText("title", &a.Title, maxSentenceLength)
 	errs.normalizeRequiredHTML("body_html", &a.BodyHTML)
 	if a.PublishedAt != nil {
+		// PostgreSQL keeps microseconds, and refuses an offset over 15:59.
+		a.PublishedAt = new(a.PublishedAt.UTC().Truncate(time.Microsecond))
 		errs.checkRange("published_at", a.PublishedAt.Year(), minPublicationYear, maxPublicationYear)
 	}
 

@@ -25,9 +25,6 @@ const reportSummaryColumns = `
 	(SELECT jsonb_build_object('id', id, 'email', email) FROM accounts WHERE id = assignee_id),
 	received_at`
 
-// planOnEachCall avoids a cached plan, because the best index depends on the argument values.
-const planOnEachCall = pgx.QueryExecModeCacheDescribe
-
 // ListReports returns one page of the matching reports, newest first, and their capped total.
 func (s *Store) ListReports(ctx context.Context, filter domain.ReportFilter, page domain.Page) ([]domain.ReportSummary, int, error) {
 	condition, args := buildReportCondition(filter)
@@ -77,7 +74,7 @@ func buildReportCondition(filter domain.ReportFilter) (string, pgx.NamedArgs) {
 	addCondition(filter.AssigneeID != "", `assignee_id = @assignee`, "assignee", filter.AssigneeID)
 	addCondition(!filter.ReceivedFrom.IsZero(), `received_at >= @from`, "from", filter.ReceivedFrom)
 	addCondition(!filter.ReceivedBefore.IsZero(), `received_at < @before`, "before", filter.ReceivedBefore)
-	terms := splitReportTerms(filter.Search)
+	terms := splitSearchTerms(filter.Search)
 	searchCondition, searchArgument := buildReportSearchCondition(terms)
 	addCondition(len(terms) > 0, searchCondition, "search", searchArgument)
 	return strings.Join(conditions, " AND "), args

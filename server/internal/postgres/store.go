@@ -21,13 +21,16 @@ const (
 	defaultConnectTimeout = 10 * time.Second
 )
 
+// planOnEachCall, as a query's first argument, avoids the generic plan of a prepared statement,
+// which ignores the offset and the selectivity of the filters.
+const planOnEachCall = pgx.QueryExecModeCacheDescribe
+
 // querier is what a connection pool and a transaction have in common.
 type querier interface {
 	Begin(ctx context.Context) (pgx.Tx, error)
 	Exec(ctx context.Context, sql string, args ...any) (pgconn.CommandTag, error)
 	Query(ctx context.Context, sql string, args ...any) (pgx.Rows, error)
 	QueryRow(ctx context.Context, sql string, args ...any) pgx.Row
-	SendBatch(ctx context.Context, batch *pgx.Batch) pgx.BatchResults
 	CopyFrom(ctx context.Context, table pgx.Identifier, columns []string, rows pgx.CopyFromSource) (int64, error)
 }
 
@@ -65,6 +68,8 @@ func parseDatabaseURL(databaseURL string) (*pgxpool.Config, error) {
 	if poolConfig.ConnConfig.ConnectTimeout == 0 {
 		poolConfig.ConnConfig.ConnectTimeout = defaultConnectTimeout
 	}
+	// Rows travel as JSON, in which a zone's historical offset such as +00:19:32 is not RFC 3339.
+	poolConfig.ConnConfig.RuntimeParams["timezone"] = "UTC"
 	return poolConfig, nil
 }
 

@@ -10,7 +10,6 @@ import (
 	"github.com/jackc/pgx/v5"
 
 	"pozornik/server/internal/domain"
-	"pozornik/server/internal/translit"
 )
 
 // maxSortedMatchCount is the number of search matches up to which sorting them all
@@ -91,7 +90,6 @@ func (t *Table[R]) selectOne(ctx context.Context, store *Store, clauses string, 
 }
 
 func (t *Table[R]) selectAll(ctx context.Context, store *Store, clauses string, args ...any) ([]R, error) {
-	// CollectRows reports the error of Query.
 	rows, _ := store.db.Query(ctx, t.buildSelect(clauses), args...)
 	records, err := pgx.CollectRows(rows, pgx.RowTo[R])
 	if err != nil {
@@ -116,16 +114,13 @@ func (f RecordFilter) buildCondition() (condition string, args []any) {
 			conditions = append(conditions, fmt.Sprintf("%s = $%d", pgx.Identifier{column}.Sanitize(), len(args)))
 		}
 	}
-	// Search words hold only letters and digits, so none is tsquery syntax.
-	if words := translit.SplitSearchWords(f.Search); len(words) > 0 {
-		args = append(args, strings.Join(words, ":* & ")+":*")
+	if terms := splitSearchTerms(f.Search); len(terms) > 0 {
+		args = append(args, buildPrefixQuery(terms))
 		conditions = append(conditions, fmt.Sprintf("search_words @@ $%d::text::tsquery", len(args)))
 	}
 	return strings.Join(conditions, " AND "), args
 }
 
-// withCustomPlan makes PostgreSQL plan the query for these values. The generic plan of a
-// prepared statement ignores the offset and the selectivity of the filters.
 func withCustomPlan(args []any) []any {
-	return append([]any{pgx.QueryExecModeCacheDescribe}, args...)
+	return append([]any{planOnEachCall}, args...)
 }

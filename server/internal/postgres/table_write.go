@@ -10,11 +10,7 @@ import (
 	"github.com/jackc/pgx/v5/pgconn"
 
 	"pozornik/server/internal/domain"
-	"pozornik/server/internal/translit"
 )
-
-// maxSearchWordBytes keeps a word below the 2 KiB limit of a tsvector lexeme.
-const maxSearchWordBytes = 1000
 
 // Create stores a validated record as revision 1. tx must be a transaction.
 func (t *Table[R]) Create(ctx context.Context, tx *Store, record R, now time.Time) error {
@@ -125,11 +121,7 @@ func setRevision(record domain.Record, revision int, now time.Time) {
 func listSearchWords(record domain.Record) []string {
 	words := []string{}
 	for _, text := range record.SearchTexts() {
-		for _, word := range translit.SplitSearchWords(text.Sr + " " + text.En) {
-			if len(word) <= maxSearchWordBytes {
-				words = append(words, word)
-			}
-		}
+		words = append(words, splitSearchTerms(text.Sr+" "+text.En)...)
 	}
 	return words
 }
