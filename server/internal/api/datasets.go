@@ -3,6 +3,7 @@ package api
 import (
 	"errors"
 	"net/http"
+	"strings"
 	"time"
 
 	"pozornik/server/internal/csvimport"
@@ -108,6 +109,10 @@ func parseImportOptions(r *http.Request) (domain.ImportOptions, error) {
 
 // spoolBody receives the whole body first, so that a slow upload does not hold a dataset's lock.
 func (s *Server) spoolBody(r *http.Request, maxBytes int64) (*filestore.Upload, error) {
+	// The part headers would pass as a CSV file's title, and the closing boundary as a row.
+	if strings.HasPrefix(r.Header.Get("Content-Type"), "multipart/") {
+		return nil, domain.NewError(codeRawBodyRequired, nil)
+	}
 	if r.ContentLength > maxBytes {
 		return nil, domain.NewTooLargeError(maxBytes)
 	}

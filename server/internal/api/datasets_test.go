@@ -90,3 +90,13 @@ func TestListDatasets_ShowsEachDocumentList(t *testing.T) {
 	assert.Equal(t, 1, documents.Lists[0].RowCount)
 	assert.Equal(t, documentListResponse{DocType: domain.DocumentPassport}, documents.Lists[1])
 }
+
+func TestImportDataset_RefusesMultipartBody(t *testing.T) {
+	t.Parallel()
+	admin := newTestServer(t).signIn(domain.RoleAdmin)
+	contentType, body := encodeReportUpload(t, []byte("doc_type,doc_number,invalid_since\nid_card,4K7T20915,2026-03-12"))
+
+	response := admin.send(http.MethodPost, "/v1/staff/datasets/invalid-documents/imports", contentType, body)
+
+	assert.Equal(t, codeRawBodyRequired, response.requireStatus(http.StatusBadRequest).decodeError().Code)
+}

@@ -18,6 +18,7 @@ import (
 const (
 	codeMethodNotAllowed domain.Code = "method_not_allowed"
 	codeInvalidInstallID domain.Code = "invalid_install_id"
+	codeRawBodyRequired  domain.Code = "raw_body_required"
 	codeRateLimited      domain.Code = "rate_limited"
 	codeRequestTimeout   domain.Code = "request_timeout"
 	codeUnavailable      domain.Code = "unavailable"

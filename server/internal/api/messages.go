@@ -43,6 +43,7 @@ func localize(failure *domain.Error, locale domain.Locale) string {
 var requestMessages = messageTable{
 	domain.CodeMalformedRequest: {status: http.StatusBadRequest, sr: "Захтјев није исправан.", en: "The request is malformed."},
 	codeInvalidInstallID:        {status: http.StatusBadRequest, sr: "Заглавље X-Install-Id мора бити UUID.", en: "The X-Install-Id header must be a UUID."},
+	codeRawBodyRequired:         {status: http.StatusBadRequest, sr: "Пошаљите датотеку као тијело захтјева, а не као multipart.", en: "Send the file as the request body, not as multipart."},
 	domain.CodeUnauthorized:     {status: http.StatusUnauthorized, sr: "Пријавите се да бисте наставили.", en: "Sign in to continue."},
 	domain.CodeForbidden:        {status: http.StatusForbidden, sr: "Ваш налог нема овлашћење за ову радњу.", en: "Your account is not allowed to do this."},
 	domain.CodeNotFound:         {status: http.StatusNotFound, sr: "Није пронађено.", en: "Not found."},
@@ -87,8 +88,10 @@ var accountMessages = messageTable{
 }
 
 var reportMessages = messageTable{
-	domain.CodeReportConflict:  {status: http.StatusConflict, sr: "Ранија верзија ове пријаве је већ примљена. Измјене пошаљите као нову пријаву.", en: "An earlier version of this report has already arrived. Send the changes as a new report."},
-	domain.CodeMessageConflict: {status: http.StatusConflict, sr: "Ранија верзија ове поруке је већ примљена. Измјене пошаљите као нову поруку.", en: "An earlier version of this message has already arrived. Send the changes as a new message."},
-	domain.CodeContactRequired: {sr: "Унесите број телефона или адресу е-поште.", en: "Enter a phone number or an email address."},
-	domain.CodeUnknownForm:     {sr: "Ова верзија обрасца не постоји.", en: "This version of the form does not exist."},
+	domain.CodeReportConflict:   {status: http.StatusConflict, sr: "Ранија верзија ове пријаве је већ примљена. Измјене пошаљите као нову пријаву.", en: "An earlier version of this report has already arrived. Send the changes as a new report."},
+	domain.CodeMessageConflict:  {status: http.StatusConflict, sr: "Ранија верзија ове поруке је већ примљена. Измјене пошаљите као нову поруку.", en: "An earlier version of this message has already arrived. Send the changes as a new message."},
+	domain.CodeContactRequired:  {sr: "Унесите број телефона или адресу е-поште.", en: "Enter a phone number or an email address."},
+	domain.CodeEmptyPatch:       {sr: "Наведите review_status, assigned_to_me или inbox.", en: "Set review_status, assigned_to_me or inbox."},
+	domain.CodeIrreversibleMove: {sr: "Пријава се не може вратити из унутрашње контроле.", en: "A report cannot be moved out of internal affairs."},
+	domain.CodeUnknownForm:      {sr: "Ова верзија обрасца не постоји.", en: "This version of the form does not exist."},
 }

@@ -10,21 +10,32 @@ import (
 	"pozornik/server/internal/postgres"
 )
 
-// actOnReport is the only way from a staff route to one report. In one transaction it locks the
-// report in the path, unless that is outside the caller's inboxes, records action and calls act.
-func (s *Server) actOnReport(r *http.Request, action domain.AuditAction, act func(tx *postgres.Store, report domain.ReportState) error) error {
+// withLockedReport is the only way from a staff route to one report. It calls act in a transaction
+// that locks the report in the path, unless that is outside the caller's inboxes.
+func (s *Server) withLockedReport(r *http.Request, act func(tx *postgres.Store, report domain.ReportState) error) error {
 	return s.store.InTransaction(r.Context(), func(tx *postgres.Store) error {
 		report, err := tx.LockStaffReport(r.Context(), r.PathValue("reference"), getAccount(r).ListInboxes())
 		if err != nil {
 			return err
 		}
-		event := newAuditEvent(r, action, report.Reference)
-		event.Restricted = report.Inbox == domain.InboxInternalAffairs
-		if err := tx.RecordAuditEvent(r.Context(), event); err != nil {
+		return act(tx, report)
+	})
+}
+
+// actOnReport is withLockedReport with an audit event in the same transaction.
+func (s *Server) actOnReport(r *http.Request, action domain.AuditAction, act func(tx *postgres.Store, report domain.ReportState) error) error {
+	return s.withLockedReport(r, func(tx *postgres.Store, report domain.ReportState) error {
+		if err := recordReportEvent(r, tx, action, report); err != nil {
 			return err
 		}
 		return act(tx, report)
 	})
+}
+
+func recordReportEvent(r *http.Request, tx *postgres.Store, action domain.AuditAction, report domain.ReportState) error {
+	event := newAuditEvent(r, action, report.Reference)
+	event.Restricted = report.Inbox == domain.InboxInternalAffairs
+	return tx.RecordAuditEvent(r.Context(), event)
 }
 
 func (s *Server) updateStaffReport(w http.ResponseWriter, r *http.Request) error {
@@ -35,20 +46,10 @@ func (s *Server) updateStaffReport(w http.ResponseWriter, r *http.Request) error
 	if err := patch.Validate(); err != nil {
 		return err
 	}
-	action := domain.AuditUpdate
-	if patch.Inbox != "" {
-		action = domain.AuditMove
-	}
 	var report domain.Report
-	err := s.actOnReport(r, action, func(tx *postgres.Store, current domain.ReportState) (err error) {
-		patched := patch.Apply(current, getAccount(r))
-		if err := tx.UpdateReport(r.Context(), patched, s.now()); err != nil {
+	err := s.withLockedReport(r, func(tx *postgres.Store, current domain.ReportState) (err error) {
+		if err := s.applyReportPatch(r, tx, current, patch); err != nil {
 			return err
-		}
-		if patched.Inbox != current.Inbox {
-			if err := s.completeMove(r, tx, patched); err != nil {
-				return err
-			}
 		}
 		report, err = tx.GetReport(r.Context(), current.ID)
 		return err
@@ -59,12 +60,25 @@ func (s *Server) updateStaffReport(w http.ResponseWriter, r *http.Request) error
 	return writeJSON(w, http.StatusOK, newReportSummaryResponse(report.ReportSummary, getLocale(r)))
 }
 
-// completeMove hides the report's audit events, the earlier ones too, and alerts internal affairs.
-func (s *Server) completeMove(r *http.Request, tx *postgres.Store, report domain.ReportState) error {
-	if err := tx.RestrictAuditEvents(r.Context(), getStaffResource(r), report.Reference); err != nil {
+// applyReportPatch also hides the earlier audit events of a report that it moves, and alerts internal affairs.
+func (s *Server) applyReportPatch(r *http.Request, tx *postgres.Store, current domain.ReportState, patch domain.ReportPatch) error {
+	patched, err := patch.Apply(current, getAccount(r))
+	if err != nil {
 		return err
 	}
-	return s.queueStaffAlert(r.Context(), tx, domain.MailNewReport, report)
+	if err := tx.UpdateReport(r.Context(), patched, s.now()); err != nil {
+		return err
+	}
+	if patched.Inbox == current.Inbox {
+		return recordReportEvent(r, tx, domain.AuditUpdate, patched)
+	}
+	if err := tx.RestrictAuditEvents(r.Context(), getStaffResource(r), patched.Reference); err != nil {
+		return err
+	}
+	if err := recordReportEvent(r, tx, domain.AuditMove, patched); err != nil {
+		return err
+	}
+	return s.queueStaffAlert(r.Context(), tx, domain.MailNewReport, patched)
 }
 
 func (s *Server) createStaffMessage(w http.ResponseWriter, r *http.Request) error {

@@ -14,6 +14,15 @@ const (
 	InboxInternalAffairs Inbox = "internal_affairs"
 )
 
+// Inboxes lists every inbox.
+var Inboxes = []Inbox{InboxTriage, InboxInternalAffairs}
+
+// Codes of a ReportPatch.
+const (
+	CodeEmptyPatch       Code = "empty_patch"
+	CodeIrreversibleMove Code = "irreversible_move"
+)
+
 // ListInboxes returns the inboxes that the account may read.
 func (a Account) ListInboxes() []Inbox {
 	inboxes := []Inbox{}
@@ -26,7 +35,7 @@ func (a Account) ListInboxes() []Inbox {
 	return inboxes
 }
 
-// ReviewStatus is how far staff have got with a report.
+// ReviewStatus is the progress of a report's review.
 type ReviewStatus string
 
 // The review statuses.
@@ -71,21 +80,27 @@ type ReportPatch struct {
 	Inbox        Inbox        `json:"inbox"`
 }
 
-// Validate also refuses a move out of internal affairs.
+// Validate also refuses a patch without any known property, so that a misspelled one does not pass as saved.
 func (p ReportPatch) Validate() error {
-	failures := FieldErrors{}
-	if p.ReviewStatus != "" && !slices.Contains(ReviewStatuses, p.ReviewStatus) {
-		failures.Add("review_status", CodeInvalidOption, nil)
+	if p == (ReportPatch{}) {
+		return NewError(CodeEmptyPatch, nil)
 	}
-	if p.Inbox != "" && p.Inbox != InboxInternalAffairs {
-		failures.Add("inbox", CodeInvalidOption, nil)
+	failures := FieldErrors{}
+	if p.ReviewStatus != "" {
+		checkOption(failures, "review_status", p.ReviewStatus, ReviewStatuses...)
+	}
+	if p.Inbox != "" {
+		checkOption(failures, "inbox", p.Inbox, Inboxes...)
 	}
 	return failures.Err()
 }
 
-// Apply returns report as caller's patch leaves it. A move ends the assignment, and nobody is
-// assigned a report that they cannot read.
-func (p ReportPatch) Apply(report ReportState, caller Account) ReportState {
+// Apply returns report as caller's patch leaves it. A move is one way and ends the assignment,
+// and nobody is assigned a report that they cannot read.
+func (p ReportPatch) Apply(report ReportState, caller Account) (ReportState, error) {
+	if report.Inbox == InboxInternalAffairs && p.Inbox == InboxTriage {
+		return report, NewFieldError("inbox", CodeIrreversibleMove, nil)
+	}
 	if p.ReviewStatus != "" {
 		report.ReviewStatus = p.ReviewStatus
 	}
@@ -98,7 +113,7 @@ func (p ReportPatch) Apply(report ReportState, caller Account) ReportState {
 			report.AssigneeID = &caller.ID
 		}
 	}
-	return report
+	return report, nil
 }
 
 // ReportFilter selects reports of Inboxes. Any other zero field matches every report.
