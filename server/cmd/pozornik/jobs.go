@@ -31,6 +31,7 @@ func buildJobs(cfg config.Config, store *postgres.Store, server *api.Server, log
 	jobs := []job{
 		{name: "remove orphan files", interval: cleanupInterval, run: server.RemoveOrphanFiles},
 		{name: "remove unused uploads", interval: cleanupInterval, run: server.RemoveUnusedUploads},
+		{name: "remove unused violation photos", interval: cleanupInterval, run: server.RemoveUnusedViolationPhotos},
 	}
 	if cfg.SMTPURL == "" {
 		return jobs, nil

@@ -2,7 +2,6 @@ package api
 
 import (
 	"bytes"
-	"cmp"
 	"context"
 	"errors"
 
@@ -11,7 +10,6 @@ import (
 )
 
 const (
-	areaReportPhotos filestore.Area = "report-photos"
 	// maxReportPhotoEdge is the size that the app sends.
 	maxReportPhotoEdge = 2048
 	// minOrphanAge is far longer than any request, so that no running upload loses its files.
@@ -24,12 +22,12 @@ func (s *Server) writeReportPhotos(ctx context.Context, localIDHash domain.Local
 	if len(photos) == 0 {
 		return nil, nil
 	}
-	if _, _, err := s.store.GetReportReceipt(ctx, localIDHash); !errors.Is(err, domain.ErrNotFound) {
-		return nil, cmp.Or(err, error(domain.ErrReportConflict))
+	if err := s.store.CheckLocalIDUnused(ctx, localIDHash); err != nil {
+		return nil, err
 	}
 	names := make([]string, len(photos))
 	for index := range names {
-		names[index] = filestore.NewName(".jpg")
+		names[index] = filestore.NewName(domain.ImageExtension)
 	}
 	if err := s.store.AddPendingPhotos(ctx, names, s.now()); err != nil {
 		return nil, err
@@ -47,7 +45,7 @@ func (s *Server) writeReportPhoto(ctx context.Context, name string, photo *files
 	if err != nil {
 		return err
 	}
-	_, err = s.files.Write(areaReportPhotos, name, bytes.NewReader(encoded))
+	_, err = s.files.Write(filestore.AreaReportPhotos, name, bytes.NewReader(encoded))
 	return err
 }
 
@@ -56,7 +54,7 @@ func (s *Server) discardReportPhotos(ctx context.Context, names []string) error 
 	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), defaultTimeout)
 	defer cancel()
 	return s.store.DiscardPendingPhotos(ctx, names, func(name string) error {
-		return s.files.Remove(areaReportPhotos, name)
+		return s.files.Remove(filestore.AreaReportPhotos, name)
 	})
 }
 

@@ -12,6 +12,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"pozornik/server/internal/domain"
+	"pozornik/server/internal/filestore"
 	"pozornik/server/internal/pgtest"
 	"pozornik/server/internal/testimage"
 )
@@ -96,7 +97,7 @@ func TestCreateReport_StoresPhotoWithoutMetadata(t *testing.T) {
 
 func TestCreateReport_SucceedsOnRetryAfterUnwritableDataDirectory(t *testing.T) {
 	f := newReportFixture(t, limitReportsTo(1))
-	submission, photoDirectory := buildCrimeReport(nil), filepath.Join(f.dataDir, string(areaReportPhotos))
+	submission, photoDirectory := buildCrimeReport(nil), filepath.Join(f.dataDir, string(filestore.AreaReportPhotos))
 	blockDirectory(t, photoDirectory)
 
 	f.citizen.postReport(submission, f.buildPhoto()).requireStatus(http.StatusInternalServerError)
@@ -150,7 +151,7 @@ func TestRemoveOrphanFiles_WaitsUntilCommitOutcomeIsKnown(t *testing.T) {
 func TestRemoveOrphanFiles_KeepsPhotosOfStoredAndUnknownReports(t *testing.T) {
 	f := newReportFixture(t)
 	f.sendReport(buildCrimeReport(nil), f.buildPhoto())
-	_, err := f.server.files.Write(areaReportPhotos, "newer-than-backup.jpg", strings.NewReader("photo"))
+	_, err := f.server.files.Write(filestore.AreaReportPhotos, "newer-than-backup.jpg", strings.NewReader("photo"))
 	require.NoError(t, err)
 	f.clock.advance(minOrphanAge + time.Minute)
 

@@ -7,6 +7,7 @@ import (
 	"strconv"
 
 	"pozornik/server/internal/domain"
+	"pozornik/server/internal/filestore"
 	"pozornik/server/internal/postgres"
 )
 
@@ -59,7 +60,7 @@ func (s *Server) getStaffReportPhoto(w http.ResponseWriter, r *http.Request) err
 	if err != nil {
 		return err
 	}
-	return s.serveFile(w, r, areaReportPhotos, name)
+	return s.serveFile(w, r, filestore.AreaReportPhotos, name)
 }
 
 func (s *Server) buildStaffReportResponse(ctx context.Context, report domain.Report, locale domain.Locale) (staffReportResponse, error) {

@@ -11,12 +11,9 @@ import (
 
 	"pozornik/server/internal/domain"
 	"pozornik/server/internal/filestore"
-	"pozornik/server/internal/postgres"
 )
 
 const (
-	uploadArea filestore.Area = "uploads"
-
 	maxUploadedImageEdge = 2048
 	maxThumbnailEdge     = 480
 	// maxUploadBodyBytes leaves room for the multipart framing.
@@ -42,28 +39,35 @@ func (s *Server) uploadFile(w http.ResponseWriter, r *http.Request) error {
 	if err != nil {
 		return err
 	}
-
-	response := storedFileResponse{ContentType: fileType.ContentType}
-	var name string
+	name := filestore.NewName(fileType.Extension)
 	if fileType.IsImage() {
 		name = filestore.NewName(domain.ImageExtension)
-		response.ContentType = "image/jpeg"
-		response.ThumbnailURL = new(domain.FileURLPrefix + domain.FormatThumbnailName(name))
-		response.SizeBytes, err = s.writeUploadedImage(r.Context(), name, upload)
-	} else {
-		name = filestore.NewName(fileType.Extension)
-		response.SizeBytes, err = s.files.Write(uploadArea, name, upload)
 	}
+	// The row precedes the files, so that RemoveUnusedUploads finds them after a crash.
+	if err := s.store.CreateUploadedFile(r.Context(), name, s.now()); err != nil {
+		return err
+	}
+	response, err := s.writeUploadedFile(r.Context(), name, fileType, upload)
 	if err == nil {
-		err = s.store.WriteAudited(r.Context(), newAuditEvent(r, domain.AuditUpload, name), func(tx *postgres.Store) error {
-			return tx.CreateUploadedFile(r.Context(), name, s.now())
-		})
+		err = s.store.RecordAuditEvent(r.Context(), newAuditEvent(r, domain.AuditUpload, name))
 	}
 	if err != nil {
 		return errors.Join(err, s.removeUploadedFile(name))
 	}
-	response.URL = domain.FileURLPrefix + name
 	return writeJSON(w, http.StatusCreated, response)
+}
+
+func (s *Server) writeUploadedFile(
+	ctx context.Context, name string, fileType filestore.FileType, upload *filestore.Upload,
+) (response storedFileResponse, err error) {
+	response = storedFileResponse{URL: domain.FileURLPrefix + name, ContentType: fileType.ContentType}
+	if !fileType.IsImage() {
+		response.SizeBytes, err = s.files.Write(filestore.AreaUploads, name, upload)
+		return response, err
+	}
+	response.ContentType, response.ThumbnailURL = "image/jpeg", new(domain.FormatThumbnailName(response.URL))
+	response.SizeBytes, err = s.writeUploadedImage(ctx, name, upload)
+	return response, err
 }
 
 func (s *Server) spoolFilePart(w http.ResponseWriter, r *http.Request) (*filestore.Upload, error) {
@@ -102,10 +106,10 @@ func (s *Server) writeUploadedImage(ctx context.Context, name string, upload *fi
 	if err != nil {
 		return 0, err
 	}
-	if _, err := s.files.Write(uploadArea, domain.FormatThumbnailName(name), bytes.NewReader(thumbnail)); err != nil {
+	if _, err := s.files.Write(filestore.AreaUploads, domain.FormatThumbnailName(name), bytes.NewReader(thumbnail)); err != nil {
 		return 0, err
 	}
-	return s.files.Write(uploadArea, name, bytes.NewReader(image))
+	return s.files.Write(filestore.AreaUploads, name, bytes.NewReader(image))
 }
 
 func (s *Server) getStaffFile(w http.ResponseWriter, r *http.Request) error {
@@ -131,7 +135,7 @@ func (s *Server) serveUploadedFile(w http.ResponseWriter, r *http.Request, name 
 	if contentType, isDocument := filestore.DocumentContentTypes[path.Ext(name)]; isDocument {
 		w.Header().Set("Content-Type", contentType)
 	}
-	return s.serveFile(w, r, uploadArea, name)
+	return s.serveFile(w, r, filestore.AreaUploads, name)
 }
 
 // RemoveUnusedUploads deletes the files that no record has referred to for unusedFileRetention.
@@ -144,5 +148,5 @@ func (s *Server) RemoveUnusedUploads(ctx context.Context) error {
 }
 
 func (s *Server) removeUploadedFile(name string) error {
-	return errors.Join(s.files.Remove(uploadArea, name), s.files.Remove(uploadArea, domain.FormatThumbnailName(name)))
+	return s.files.Remove(filestore.AreaUploads, name, domain.FormatThumbnailName(name))
 }

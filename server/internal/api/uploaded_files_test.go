@@ -6,6 +6,8 @@ import (
 	"crypto/rand"
 	"image/jpeg"
 	"net/http"
+	"os"
+	"path/filepath"
 	"strings"
 	"testing"
 
@@ -13,6 +15,7 @@ import (
 
 	"pozornik/server/internal/domain"
 	"pozornik/server/internal/filestore"
+	"pozornik/server/internal/pgtest"
 	"pozornik/server/internal/testimage"
 )
 
@@ -138,4 +141,13 @@ func TestRemoveUnusedUploads_RemovesOnlyFilesUnusedForRetentionPeriod(t *testing
 	editor.get(formatStaffFileURL(*unused.ThumbnailURL)).requireStatus(http.StatusNotFound)
 	editor.get(formatStaffFileURL(inDraft.URL)).requireStatus(http.StatusOK)
 	editor.get(formatStaffFileURL(released.URL)).requireStatus(http.StatusOK)
+}
+
+func TestUploadFile_RegistersFileForCleanupBeforeWritingIt(t *testing.T) {
+	f := newContentFixture(t)
+	require.NoError(t, os.WriteFile(filepath.Join(f.dataDir, string(filestore.AreaUploads)), nil, 0o600))
+
+	f.uploadFile(samplePDF).requireStatus(http.StatusInternalServerError)
+
+	require.Equal(t, 1, pgtest.QueryValue[int](t, f.databaseURL, `SELECT count(*) FROM uploaded_files`))
 }

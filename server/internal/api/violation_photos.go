@@ -1,6 +1,7 @@
 package api
 
 import (
+	"context"
 	"crypto/hmac"
 	"crypto/sha256"
 	"encoding/hex"
@@ -9,8 +10,8 @@ import (
 	"strconv"
 	"time"
 
-	"pozornik/server/internal/csvimport"
 	"pozornik/server/internal/domain"
+	"pozornik/server/internal/filestore"
 )
 
 const violationPhotoURLLifetime = 10 * time.Minute
@@ -28,6 +29,11 @@ func (s *Server) signViolationPhoto(name string, expires int64) string {
 	return hex.EncodeToString(mac.Sum(nil))
 }
 
+// RemoveUnusedViolationPhotos deletes the photos that a killed import left behind.
+func (s *Server) RemoveUnusedViolationPhotos(ctx context.Context) error {
+	return s.newImporter().RemoveUnusedPhotos(ctx)
+}
+
 func (s *Server) getViolationPhoto(w http.ResponseWriter, r *http.Request) error {
 	name, query := r.PathValue("name"), r.URL.Query()
 	expires, err := strconv.ParseInt(query.Get("expires"), 10, 64)
@@ -35,7 +41,7 @@ func (s *Server) getViolationPhoto(w http.ResponseWriter, r *http.Request) error
 		!hmac.Equal([]byte(query.Get("signature")), []byte(s.signViolationPhoto(name, expires))) {
 		return domain.ErrNotFound
 	}
-	return s.serveFile(w, r, csvimport.PhotoArea, name)
+	return s.serveFile(w, r, filestore.AreaViolationPhotos, name)
 }
 
 func (s *Server) replaceViolationPhoto(w http.ResponseWriter, r *http.Request) error {

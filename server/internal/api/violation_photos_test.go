@@ -10,8 +10,8 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
-	"pozornik/server/internal/csvimport"
 	"pozornik/server/internal/domain"
+	"pozornik/server/internal/filestore"
 	"pozornik/server/internal/testimage"
 )
 
@@ -29,7 +29,7 @@ func (ts *testServer) setViolationPhoto(photo []byte) string {
 
 func (ts *testServer) listViolationPhotos() []string {
 	ts.t.Helper()
-	names, err := ts.server.files.ListOlderThan(csvimport.PhotoArea, time.Now().Add(time.Hour))
+	names, err := ts.server.files.List(filestore.AreaViolationPhotos)
 	require.NoError(ts.t, err)
 	return names
 }

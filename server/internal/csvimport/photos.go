@@ -13,19 +13,19 @@ import (
 
 	"pozornik/server/internal/domain"
 	"pozornik/server/internal/filestore"
+	"pozornik/server/internal/logging"
 	"pozornik/server/internal/postgres"
 )
 
-// PhotoArea holds the violation photos. They are evidence, so they are stored
-// unchanged, and are named by their SHA-256, so a repeated import copies nothing.
-const PhotoArea filestore.Area = "violation-photos"
+// Violation photos are written and removed only under the dataset's lock, because two violations
+// can share one file. A photo gets a marker before it is written and before a row stops referring
+// to it, so RemoveUnusedPhotos finds what a killed process left and never deletes any other photo.
 
 // SetViolationPhoto replaces the photo of the violation whose normalized number is ref.
 func (i Importer) SetViolationPhoto(ctx context.Context, ref string, image io.ReadSeeker, event domain.AuditEvent) error {
-	photos := &photoBatch{importer: i}
-	defer photos.removeUnused(ctx)
+	defer i.cleanUpPhotos(ctx)
 	return i.Store.InDatasetTransaction(ctx, domain.DatasetViolations, func(tx *postgres.Store) error {
-		name, err := photos.write(image)
+		name, err := i.writePhoto(image)
 		if err != nil {
 			return err
 		}
@@ -33,26 +33,55 @@ func (i Importer) SetViolationPhoto(ctx context.Context, ref string, image io.Re
 		if err != nil {
 			return err
 		}
-		photos.release(releasedNames)
+		if err := i.markPhotos(releasedNames...); err != nil {
+			return err
+		}
 		return tx.RecordAuditEvent(ctx, event)
 	})
 }
 
-// photoBatch tracks the files that one transaction wrote or stopped referring
-// to. Files are written and removed only under the dataset's lock, because two
-// violations can share one file.
-type photoBatch struct {
-	importer       Importer
-	candidateNames []string
+// RemoveUnusedPhotos deletes the marked photos that no violation refers to, and the markers.
+func (i Importer) RemoveUnusedPhotos(ctx context.Context) error {
+	markedNames, err := i.Files.List(filestore.AreaViolationPhotoMarkers)
+	if err != nil || len(markedNames) == 0 {
+		return err
+	}
+	return i.Store.InDatasetTransaction(ctx, domain.DatasetViolations, func(tx *postgres.Store) error {
+		unusedNames, err := tx.ListUnusedViolationPhotos(ctx, markedNames)
+		if err != nil {
+			return err
+		}
+		if err := i.Files.Remove(filestore.AreaViolationPhotos, unusedNames...); err != nil {
+			return err
+		}
+		return i.Files.Remove(filestore.AreaViolationPhotoMarkers, markedNames...)
+	})
 }
 
-// importCell stores the file that the current row names, and returns its stored name.
-func (b *photoBatch) importCell(t *table, directory *os.Root) (*string, error) {
+// cleanUpPhotos runs after a transaction, also a canceled one. Its failure is only logged, since
+// the transaction's outcome stands and the markers remain.
+func (i Importer) cleanUpPhotos(ctx context.Context) {
+	if err := i.RemoveUnusedPhotos(context.WithoutCancel(ctx)); err != nil {
+		i.Logger.ErrorContext(ctx, "remove unused violation photos", logging.RedactError(err))
+	}
+}
+
+func (i Importer) markPhotos(names ...string) error {
+	for _, name := range names {
+		if err := i.Files.CreateMarker(filestore.AreaViolationPhotoMarkers, name); err != nil {
+			return fmt.Errorf("mark photo %q: %w", name, err)
+		}
+	}
+	return nil
+}
+
+// importPhotoCell stores the file that the current row names, and returns its stored name.
+func (i Importer) importPhotoCell(t *table, directory *os.Root) (*string, error) {
 	path := t.getText("photo")
 	if path == "" {
 		return nil, nil
 	}
-	name, err := b.importFile(directory, path)
+	name, err := i.importPhotoFile(directory, path)
 	if failure, isInvalidPhoto := errors.AsType[*domain.Error](err); isInvalidPhoto {
 		t.addProblem("photo", failure)
 		return nil, nil
@@ -60,8 +89,8 @@ func (b *photoBatch) importCell(t *table, directory *os.Root) (*string, error) {
 	return &name, err
 }
 
-// importFile relies on os.Root, which refuses a path or a symbolic link that leaves directory.
-func (b *photoBatch) importFile(directory *os.Root, path string) (string, error) {
+// importPhotoFile relies on os.Root, which refuses a path or a symbolic link that leaves directory.
+func (i Importer) importPhotoFile(directory *os.Root, path string) (string, error) {
 	if directory == nil {
 		return "", domain.NewError(domain.CodePhotoDirectoryMissing, nil)
 	}
@@ -77,10 +106,10 @@ func (b *photoBatch) importFile(directory *os.Root, path string) (string, error)
 	if err != nil {
 		return "", fmt.Errorf("read photo: %w", err)
 	}
-	return b.write(bytes.NewReader(content))
+	return i.writePhoto(bytes.NewReader(content))
 }
 
-func (b *photoBatch) write(image io.ReadSeeker) (string, error) {
+func (i Importer) writePhoto(image io.ReadSeeker) (string, error) {
 	info, err := filestore.InspectImage(image)
 	if err != nil {
 		return "", err
@@ -90,37 +119,15 @@ func (b *photoBatch) write(image io.ReadSeeker) (string, error) {
 		return "", fmt.Errorf("hash photo: %w", err)
 	}
 	name := hex.EncodeToString(hash.Sum(nil)) + info.Extension
-	if stored, err := b.importer.Files.Open(PhotoArea, name); err == nil {
+	if stored, err := i.Files.Open(filestore.AreaViolationPhotos, name); err == nil {
 		return name, stored.Close()
 	}
 	if _, err := image.Seek(0, io.SeekStart); err != nil {
 		return "", fmt.Errorf("rewind photo: %w", err)
 	}
-	b.candidateNames = append(b.candidateNames, name)
-	_, err = b.importer.Files.Write(PhotoArea, name, image)
+	if err := i.markPhotos(name); err != nil {
+		return "", err
+	}
+	_, err = i.Files.Write(filestore.AreaViolationPhotos, name, image)
 	return name, err
-}
-
-func (b *photoBatch) release(names []string) {
-	b.candidateNames = append(b.candidateNames, names...)
-}
-
-// removeUnused runs after the transaction, also a cancelled one. It asks the
-// database what is in use, so it is right after a commit and after a rollback.
-// Its failure is only logged, since the transaction's outcome stands.
-func (b *photoBatch) removeUnused(ctx context.Context) {
-	if len(b.candidateNames) == 0 {
-		return
-	}
-	ctx = context.WithoutCancel(ctx)
-	err := b.importer.Store.InDatasetTransaction(ctx, domain.DatasetViolations, func(tx *postgres.Store) error {
-		unusedNames, err := tx.ListUnusedViolationPhotos(ctx, b.candidateNames)
-		for _, name := range unusedNames {
-			err = errors.Join(err, b.importer.Files.Remove(PhotoArea, name))
-		}
-		return err
-	})
-	if err != nil {
-		b.importer.Logger.ErrorContext(ctx, "remove unused violation photos", "error", err)
-	}
 }

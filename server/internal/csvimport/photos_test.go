@@ -1,17 +1,19 @@
 package csvimport
 
 import (
+	"bytes"
 	"io"
 	"os"
 	"path/filepath"
 	"strings"
 	"testing"
-	"time"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
 	"pozornik/server/internal/domain"
+	"pozornik/server/internal/filestore"
+	"pozornik/server/internal/pgtest"
 	"pozornik/server/internal/testimage"
 )
 
@@ -53,7 +55,7 @@ func (i testImporter) findFirstViolation() domain.Violation {
 
 func (i testImporter) listStoredPhotos() []string {
 	i.t.Helper()
-	names, err := i.Files.ListOlderThan(PhotoArea, time.Now().Add(time.Hour))
+	names, err := i.Files.List(filestore.AreaViolationPhotos)
 	require.NoError(i.t, err)
 	return names
 }
@@ -65,7 +67,7 @@ func TestImport_StoresPhotoUnchanged(t *testing.T) {
 
 	require.NoError(t, importer.importViolationFile(buildPhotoFile("a.jpg"), directory))
 
-	file, err := importer.Files.Open(PhotoArea, *importer.findFirstViolation().PhotoName)
+	file, err := importer.Files.Open(filestore.AreaViolationPhotos, *importer.findFirstViolation().PhotoName)
 	require.NoError(t, err)
 	defer func() { _ = file.Close() }()
 	actual, err := io.ReadAll(file)
@@ -153,4 +155,24 @@ func TestImport_RefusesPhotoNameWithoutDirectory(t *testing.T) {
 	err := newTestImporter(t).importViolationFile(buildPhotoFile("a.jpg"), nil)
 
 	assert.Equal(t, []problemSummary{{2, "photo", "a.jpg", domain.CodePhotoDirectoryMissing}}, summarizeProblems(t, err))
+}
+
+func TestRemoveUnusedPhotos_RemovesPhotoOfKilledImport(t *testing.T) {
+	importer := newTestImporter(t)
+	_, err := importer.writePhoto(bytes.NewReader(testimage.EncodeJPEG(t, 8, 8)))
+	require.NoError(t, err)
+
+	require.NoError(t, importer.RemoveUnusedPhotos(t.Context()))
+
+	assert.Empty(t, importer.listStoredPhotos())
+}
+
+func TestRemoveUnusedPhotos_KeepsPhotosThatAnotherDatabaseRefersTo(t *testing.T) {
+	importer := newTestImporter(t)
+	require.NoError(t, importer.importViolationFile(buildPhotoFile("a.jpg"), createPhotoDirectory(t)))
+	importer.Store = pgtest.OpenStore(t)
+
+	require.NoError(t, importer.RemoveUnusedPhotos(t.Context()))
+
+	assert.Len(t, importer.listStoredPhotos(), 1)
 }

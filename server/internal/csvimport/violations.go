@@ -35,20 +35,21 @@ var (
 )
 
 func (i Importer) importViolations(ctx context.Context, request Request) (domain.ImportResult, error) {
-	photos := &photoBatch{importer: i}
-	defer photos.removeUnused(ctx)
 	source, err := openSource(request, violationSchema, func(t *table) (violation domain.Violation, err error) {
 		violation = parseViolation(t, i.TimeZone)
-		violation.PhotoName, err = photos.importCell(t, request.PhotoDirectory)
+		violation.PhotoName, err = i.importPhotoCell(t, request.PhotoDirectory)
 		return violation, err
 	})
 	if err != nil {
 		return domain.ImportResult{}, err
 	}
+	defer i.cleanUpPhotos(ctx)
 	return i.runImport(ctx, request, func(tx *postgres.Store) (domain.ImportResult, error) {
 		result, releasedNames, err := tx.ImportViolations(ctx, source, request.Options)
-		photos.release(releasedNames)
-		return result, err
+		if err != nil {
+			return result, err
+		}
+		return result, i.markPhotos(releasedNames...)
 	})
 }
 

@@ -21,10 +21,24 @@ import (
 // Area is a subdirectory of the data directory.
 type Area string
 
-// areaTemporary holds files that are still being written.
-const areaTemporary Area = "tmp"
+// The areas.
+const (
+	AreaReportPhotos Area = "report-photos"
+	// AreaViolationPhotos holds evidence, which is stored unchanged. A file is named by its
+	// SHA-256, so a repeated import copies nothing.
+	AreaViolationPhotos Area = "violation-photos"
+	// AreaViolationPhotoMarkers has an empty file for each violation photo that may be unused.
+	AreaViolationPhotoMarkers Area = "violation-photo-markers"
+	// AreaUploads holds the images and attachments of editors.
+	AreaUploads Area = "uploads"
+	// areaTemporary holds files that are still being written.
+	areaTemporary Area = "tmp"
+)
 
-const directoryMode = 0o700
+const (
+	directoryMode = 0o700
+	fileMode      = 0o600
+)
 
 var namePattern = regexp.MustCompile(`^[A-Za-z0-9_-][A-Za-z0-9._-]{0,199}$`)
 
@@ -61,11 +75,8 @@ func NewName(extension string) string {
 // Write stores content under name and returns its size. The file appears whole or not at all,
 // and is on disk when Write returns.
 func (s *Store) Write(area Area, name string, content io.Reader) (int64, error) {
-	if !namePattern.MatchString(name) {
-		return 0, fmt.Errorf("file name %q does not match %s", name, namePattern)
-	}
-	areaPath := s.getAreaPath(area)
-	if err := createDirectory(areaPath); err != nil {
+	path, err := s.preparePath(area, name)
+	if err != nil {
 		return 0, err
 	}
 	file, err := s.createTemporaryFile()
@@ -74,12 +85,22 @@ func (s *Store) Write(area Area, name string, content io.Reader) (int64, error) 
 	}
 	size, err := io.Copy(file, content)
 	if err = errors.Join(err, file.Sync(), file.Close()); err == nil {
-		err = os.Rename(file.Name(), filepath.Join(areaPath, name))
+		err = os.Rename(file.Name(), path)
 	}
 	if err != nil {
 		return 0, errors.Join(fmt.Errorf("write file to %s: %w", area, err), os.Remove(file.Name()))
 	}
-	return size, syncDirectory(areaPath)
+	return size, syncDirectory(filepath.Dir(path))
+}
+
+// CreateMarker creates an empty file. It is not synced, so it survives a killed process but
+// not always a power failure.
+func (s *Store) CreateMarker(area Area, name string) error {
+	path, err := s.preparePath(area, name)
+	if err != nil {
+		return err
+	}
+	return os.WriteFile(path, nil, fileMode)
 }
 
 // Open returns the file for reading, or domain.ErrNotFound.
@@ -94,40 +115,52 @@ func (s *Store) Open(area Area, name string) (*os.File, error) {
 	return file, err
 }
 
-// Remove deletes the file. A missing file is not an error.
-func (s *Store) Remove(area Area, name string) error {
-	if !namePattern.MatchString(name) {
-		return nil
+// Remove deletes the named files. A missing file is not an error.
+func (s *Store) Remove(area Area, names ...string) error {
+	var failures []error
+	for _, name := range names {
+		if !namePattern.MatchString(name) {
+			continue
+		}
+		if err := os.Remove(filepath.Join(s.getAreaPath(area), name)); !errors.Is(err, fs.ErrNotExist) {
+			failures = append(failures, err)
+		}
 	}
-	if err := os.Remove(filepath.Join(s.getAreaPath(area), name)); !errors.Is(err, fs.ErrNotExist) {
-		return err
-	}
-	return nil
+	return errors.Join(failures...)
 }
 
-// ListOlderThan returns the names of the files in area that were written before cutoff.
-func (s *Store) ListOlderThan(area Area, cutoff time.Time) ([]string, error) {
+// List returns the sorted names of the files in area.
+func (s *Store) List(area Area) ([]string, error) {
 	entries, err := os.ReadDir(s.getAreaPath(area))
 	if err != nil && !errors.Is(err, fs.ErrNotExist) {
 		return nil, err
 	}
 	var names []string
 	for _, entry := range entries {
-		// Info fails for a file that was deleted after the directory was read.
-		if info, err := entry.Info(); err == nil && info.ModTime().Before(cutoff) {
-			names = append(names, entry.Name())
-		}
+		names = append(names, entry.Name())
 	}
 	return names, nil
 }
 
 // RemoveTemporaryFiles deletes the partial files that a crash left before cutoff.
 func (s *Store) RemoveTemporaryFiles(cutoff time.Time) error {
-	names, err := s.ListOlderThan(areaTemporary, cutoff)
+	names, err := s.List(areaTemporary)
 	for _, name := range names {
-		err = errors.Join(err, s.Remove(areaTemporary, name))
+		// Stat fails for a file that was renamed after the directory was read.
+		info, statErr := os.Stat(filepath.Join(s.getAreaPath(areaTemporary), name))
+		if statErr == nil && info.ModTime().Before(cutoff) {
+			err = errors.Join(err, s.Remove(areaTemporary, name))
+		}
 	}
 	return err
+}
+
+// preparePath returns the path of a file that is about to be created, and creates its area.
+func (s *Store) preparePath(area Area, name string) (string, error) {
+	if !namePattern.MatchString(name) {
+		return "", fmt.Errorf("file name %q does not match %s", name, namePattern)
+	}
+	return filepath.Join(s.getAreaPath(area), name), createDirectory(s.getAreaPath(area))
 }
 
 func (s *Store) getAreaPath(area Area) string {

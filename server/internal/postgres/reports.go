@@ -28,11 +28,7 @@ func (s *Store) CreateReport(ctx context.Context, report domain.NewReport, gener
 		if isInserted {
 			return reference, nil
 		}
-		_, _, err = s.GetReportReceipt(ctx, report.LocalIDHash)
-		if err == nil {
-			return "", domain.ErrReportConflict
-		}
-		if !errors.Is(err, domain.ErrNotFound) {
+		if err := s.CheckLocalIDUnused(ctx, report.LocalIDHash); err != nil {
 			return "", err
 		}
 	}
@@ -84,6 +80,19 @@ func (s *Store) GetReportReceipt(ctx context.Context, localIDHash domain.LocalID
 		return "", nil, fmt.Errorf("get report receipt: %w", mapNotFound(err))
 	}
 	return reference, contentHash, nil
+}
+
+// CheckLocalIDUnused returns domain.ErrReportConflict when a stored report has the local id.
+func (s *Store) CheckLocalIDUnused(ctx context.Context, localIDHash domain.LocalIDHash) error {
+	_, _, err := s.GetReportReceipt(ctx, localIDHash)
+	switch {
+	case err == nil:
+		return domain.ErrReportConflict
+	case errors.Is(err, domain.ErrNotFound):
+		return nil
+	default:
+		return err
+	}
 }
 
 // statusHistoryColumn selects a report's []domain.StatusChange.
