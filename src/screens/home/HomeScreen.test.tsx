@@ -84,6 +84,12 @@ it('explains a registry without services', async () => {
   expect(screen.getByText('No services right now')).toBeOnTheScreen();
 });
 
+it('keeps My reports when there are no services', async () => {
+  await renderApp(createEnvironmentWithServices());
+
+  expect(screen.getByRole('button', { name: 'My reports' })).toBeOnTheScreen();
+});
+
 it('keeps My reports when the citizen services are hidden', async () => {
   const environment = createEnvironment();
   const groups = [buildGroup([buildPageService()], { id: 'guides', title: 'Guides' })];

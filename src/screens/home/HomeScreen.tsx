@@ -6,12 +6,12 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, KeyboardAvoidingView, RefreshControl, View } from 'react-native';
 import { ARTICLES_PATH } from '../../api/articles';
 import { describeRequestError } from '../../components/describeRequestError';
-import { Outcome } from '../../components/Outcome';
 import { ScreenStatusBar } from '../../components/Screen';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useRegistry } from '../../hooks/useRegistry';
 import { useOverlay } from '../../hooks/useRuntime';
-import { createStyles, GUTTER, spacing, useTheme } from '../../theme';
+import { createStyles, spacing, useTheme } from '../../theme';
+import { EmptyHome } from './EmptyHome';
 import { HomeBanner } from './HomeBanner';
 import type { HomeItem } from './homeItems';
 import { HomeListItem } from './HomeListItem';
@@ -21,20 +21,6 @@ import { useHomeItems } from './useHomeItems';
 const renderItem = ({ item }: { item: HomeItem }) => <HomeListItem item={item} />;
 const getItemKey = (item: HomeItem) => item.key;
 const getItemType = (item: HomeItem) => (item.type === 'services' ? item.line.shape : item.type);
-
-function EmptyHome({ isSearching }: { isSearching: boolean }) {
-  const { t } = useTranslation();
-  const styles = useStyles();
-  return (
-    <View style={styles.empty}>
-      <Outcome
-        icon={isSearching ? 'search' : 'apps'}
-        title={t(isSearching ? 'common.noResults' : 'home.noServices')}
-        explanation={t(isSearching ? 'common.noResultsHint' : 'home.noServicesHint')}
-      />
-    </View>
-  );
-}
 
 export function HomeScreen() {
   const { t } = useTranslation();
@@ -99,5 +85,4 @@ const useStyles = createStyles(colors => ({
     backgroundColor: colors.bannerStart,
   },
   content: { flexGrow: 1, paddingBottom: spacing.md, backgroundColor: colors.background },
-  empty: { paddingHorizontal: GUTTER, paddingTop: spacing.lg },
 }));
