@@ -1,11 +1,13 @@
 import { QueryClient } from '@tanstack/react-query';
-import { Admin, memoryStore, Resource } from 'react-admin';
+import { Admin, CustomRoutes, memoryStore, Resource } from 'react-admin';
+import { Route } from 'react-router';
 import { authProvider } from './api/authProvider';
 import { dataProvider } from './api/dataProvider';
 import { AccessDeniedState, CrashState, LoadingState, NotFoundState } from './components/states';
 import { i18nProvider } from './i18n';
 import { Layout } from './layout/Layout';
 import { SignInPage } from './layout/SignInPage';
+import { SIGN_OUT_PATH, SignOutPage } from './layout/SignOutPage';
 import { RESOURCES } from './resources';
 import { theme } from './theme';
 
@@ -42,6 +44,9 @@ export function App() {
       {RESOURCES.map(({ name, pages }) => (
         <Resource key={name} name={name} {...pages} />
       ))}
+      <CustomRoutes noLayout>
+        <Route path={SIGN_OUT_PATH} element={<SignOutPage />} />
+      </CustomRoutes>
     </Admin>
   );
 }

@@ -73,7 +73,12 @@ export const theme = createTheme({
     },
     MuiFormHelperText: {
       styleOverrides: {
-        root: { lineHeight: 1.35, '&.Mui-disabled': { color: colors.textSecondary } },
+        root: {
+          lineHeight: 1.3,
+          marginTop: 3,
+          marginBottom: 12,
+          '&.Mui-disabled': { color: colors.textSecondary },
+        },
       },
     },
     MuiTableCell: {

@@ -16,12 +16,12 @@ export function DetailList({ details, minWidth = 190 }: { details: Detail[]; min
         display: 'grid',
         gap: 1.5,
         gridTemplateColumns: `repeat(auto-fill, minmax(${minWidth}px, 1fr))`,
-        ':where(&)': { m: 0 },
+        m: 0,
         '&:empty': { display: 'none' },
       }}
     >
       {details
-        .filter(({ value }) => value)
+        .filter(({ value }) => Boolean(value))
         .map(({ label, value }, index) => (
           <div key={index}>
             <Typography component="dt" variant="caption" color="textSecondary">

@@ -63,7 +63,7 @@ export function Section({ title, hint, children, sx }: SectionProps) {
   return (
     <Card component="section" aria-labelledby={titleId} sx={sx}>
       <Box sx={{ p: 2.5, '@media print': { p: 2 } }}>
-        <Box sx={{ mb: 2, breakAfter: 'avoid' }}>
+        <Box sx={{ mb: 2.5, breakAfter: 'avoid' }}>
           <Typography id={titleId} variant="h2">
             {title}
           </Typography>
@@ -98,7 +98,7 @@ export function Columns({ children, aside }: { children: ReactNode; aside?: Reac
 }
 
 /** Equal columns that wrap when they would be narrower than `minWidth`. */
-export function Row({ children, minWidth = 220 }: { children: ReactNode; minWidth?: number }) {
+export function Row({ children, minWidth = 200 }: { children: ReactNode; minWidth?: number }) {
   return (
     <Box
       sx={{

@@ -114,16 +114,16 @@ function CreateButton() {
 }
 
 function EmptyState() {
-  const { filterValues, setFilters } = useListContext();
+  const list = useListContext();
   const { hasCreate } = useResourceDefinition();
-  if (Object.keys(filterValues as object).length > 0) {
+  if (Object.keys(list.filterValues as object).length > 0) {
     return (
       <Outcome
         icon="search"
         title={t('list.no_matches')}
         text={t('list.no_matches_text')}
         action={
-          <Button variant="outlined" onClick={() => setFilters({})}>
+          <Button variant="outlined" onClick={() => list.setFilters({})}>
             {t('list.clear_filters')}
           </Button>
         }

@@ -28,7 +28,7 @@ function SwatchInput({ source, label, swatches }: SwatchInputProps) {
   const labelId = useId();
 
   function renderSwatch(icon: string, color: string, isChecked: boolean) {
-    const tone = toTone(color);
+    const tone = toTone(isChecked || source === 'color' ? color : 'neutral');
     return (
       <Box
         component="span"

@@ -41,34 +41,76 @@ interface ListInputProps {
   /** Followed by the item's number in its heading. */
   itemLabel: string;
   renderItem: (itemPath: string, index: number) => ReactNode;
+  /** Puts the actions beside the inputs, without a heading. */
+  isCompact?: boolean;
   renderAddButton: (append: (item: object) => void) => ReactNode;
 }
 
 /** An ordered list of objects, each in a labelled group. */
-export function ListInput({ source, itemLabel, renderItem, renderAddButton }: ListInputProps) {
+export function ListInput({
+  source,
+  itemLabel,
+  isCompact,
+  renderItem,
+  renderAddButton,
+}: ListInputProps) {
   const { fields, append, move, remove } = useFieldArray({ name: source });
+  const ItemFrame = isCompact ? CompactItemFrame : CardItemFrame;
   return (
     <Box>
       {fields.map(({ id }, index) => (
-        <Box
+        <ItemFrame
           key={id}
-          role="group"
-          aria-label={`${itemLabel} ${index + 1}`}
-          sx={{ mb: 1.5, border: 1, borderColor: 'divider', borderRadius: 1.5, overflow: 'hidden' }}
-        >
-          <Stack
-            direction="row"
-            sx={{ alignItems: 'center', pl: 2, pr: 1, py: 0.25, bgcolor: 'background.default' }}
-          >
-            <Typography variant="h3">{`${itemLabel} ${index + 1}`}</Typography>
+          title={`${itemLabel} ${index + 1}`}
+          actions={
             <ItemActions index={index} itemCount={fields.length} onMove={move} onRemove={remove} />
-          </Stack>
-          <Box sx={{ px: 2, pt: 2, pb: 0.5 }}>{renderItem(`${source}.${index}`, index)}</Box>
-        </Box>
+          }
+        >
+          {renderItem(`${source}.${index}`, index)}
+        </ItemFrame>
       ))}
       <PathErrors paths={[source]} />
       {renderAddButton(append)}
     </Box>
+  );
+}
+
+interface ItemFrameProps {
+  title: string;
+  actions: ReactNode;
+  children: ReactNode;
+}
+
+function CardItemFrame({ title, actions, children }: ItemFrameProps) {
+  return (
+    <Box
+      role="group"
+      aria-label={title}
+      sx={{ mb: 1.5, border: 1, borderColor: 'divider', borderRadius: 1.5, overflow: 'hidden' }}
+    >
+      <Stack
+        direction="row"
+        sx={{ alignItems: 'center', pl: 2, pr: 1, py: 0.25, bgcolor: 'background.default' }}
+      >
+        <Typography variant="h3">{title}</Typography>
+        {actions}
+      </Stack>
+      <Box sx={{ px: 2, pt: 2, pb: 0.5 }}>{children}</Box>
+    </Box>
+  );
+}
+
+function CompactItemFrame({ title, actions, children }: ItemFrameProps) {
+  return (
+    <Stack
+      direction="row"
+      role="group"
+      aria-label={title}
+      sx={{ alignItems: 'start', gap: 0.5, pl: 1.5, borderLeft: 3, borderColor: 'divider' }}
+    >
+      <Box sx={{ flex: 1 }}>{children}</Box>
+      {actions}
+    </Stack>
   );
 }
 

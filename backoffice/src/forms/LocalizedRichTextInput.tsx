@@ -6,6 +6,7 @@ import { RICH_TEXT_EXTENSIONS } from './richTextExtensions';
 import { RichTextToolbar } from './RichTextToolbar';
 
 const EDITOR_STYLE = {
+  '&:has(.Mui-error) .RaRichTextInput-editorContent .ProseMirror': { borderColor: colors.danger },
   '& .RaRichTextInput-editorContent .ProseMirror': {
     minHeight: 140,
     p: 2,

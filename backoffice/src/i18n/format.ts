@@ -11,7 +11,10 @@ const timeFormat = new Intl.DateTimeFormat(LOCALE, { timeStyle: 'short' });
 
 export function formatDateTime(timestamp: string): string {
   const date = new Date(timestamp);
-  return `${dateFormat.format(date)}, ${timeFormat.format(date)}`;
+  // A Serbian date ends with its own full stop.
+  return [dateFormat.format(date), timeFormat.format(date)].join(
+    language === 'english' ? ', ' : ' ',
+  );
 }
 
 /** Formats a `YYYY-MM-DD` date as the same day in every time zone. */

@@ -1,5 +1,5 @@
 import { Box, Button, Stack, Typography } from '@mui/material';
-import { LinkBase, useLocation, useLogout } from 'react-admin';
+import { LinkBase, useLocation } from 'react-admin';
 import { canAccessResource } from '../api/access';
 import { useSession } from '../api/session';
 import { Brand } from '../components/Brand';
@@ -7,6 +7,7 @@ import { Icon } from '../components/Icon';
 import { t, toggleLanguage } from '../i18n';
 import { MENU_SECTIONS } from '../resources';
 import { BANNER_GRADIENT, colors } from '../theme';
+import { SIGN_OUT_PATH } from './SignOutPage';
 
 const ITEM_STYLE = {
   justifyContent: 'start',
@@ -21,7 +22,7 @@ const ITEM_STYLE = {
 
 export function Navigation({ onNavigate }: { onNavigate?: () => void }) {
   const { account, roles } = useSession();
-  const logOut = useLogout();
+
   const currentResource = useLocation().pathname.split('/')[1];
   const sections = MENU_SECTIONS.map(section => ({
     ...section,
@@ -83,7 +84,7 @@ export function Navigation({ onNavigate }: { onNavigate?: () => void }) {
           <Icon name="language" size={18} />
           {t('layout.other_language')}
         </Button>
-        <Button onClick={() => void logOut()} sx={ITEM_STYLE}>
+        <Button component={LinkBase} to={SIGN_OUT_PATH} sx={ITEM_STYLE}>
           <Icon name="log-out-outline" size={18} />
           {t('session.sign_out')}
         </Button>

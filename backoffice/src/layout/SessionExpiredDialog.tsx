@@ -1,15 +1,16 @@
 import { Button, Dialog, DialogContent, DialogContentText, DialogTitle } from '@mui/material';
-import { useLogout } from 'react-admin';
+import { LinkBase } from 'react-admin';
 import { signIn } from '../api/authProvider';
 import { useSession } from '../api/session';
 import { t } from '../i18n';
 import { BANNER_GRADIENT } from '../theme';
 import { SignInForm } from './SignInForm';
+import { SIGN_OUT_PATH } from './SignOutPage';
 
 /** Hides the page without unmounting it, so that its input survives until the user signs in again. */
 export function SessionExpiredDialog() {
   const { account, isExpired } = useSession();
-  const logOut = useLogout();
+
   return (
     <Dialog
       open={isExpired}
@@ -20,7 +21,7 @@ export function SessionExpiredDialog() {
       <DialogContent>
         <DialogContentText sx={{ mb: 2 }}>{t('session.expired_text')}</DialogContentText>
         <SignInForm email={account?.email} onSubmit={signIn} />
-        <Button fullWidth onClick={() => void logOut()} sx={{ mt: 1 }}>
+        <Button fullWidth component={LinkBase} to={SIGN_OUT_PATH} sx={{ mt: 1 }}>
           {t('session.sign_out')}
         </Button>
       </DialogContent>

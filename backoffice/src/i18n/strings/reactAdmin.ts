@@ -1,6 +1,6 @@
 /**
  * react-admin's own messages, for which no Serbian package exists. The groups of features that the
- * back office does not use (`sort`, `saved_queries`, `guesser`, `configurable`) are left out.
+ * back office does not use (`saved_queries`, `guesser`, `configurable`) are left out.
  */
 export const serbianMessages = {
   action: {
@@ -120,6 +120,7 @@ export const serbianMessages = {
     page_rows_per_page: 'Redova po stranici:',
     skip_nav: 'Pređite na sadržaj',
   },
+  sort: { sort_by: 'Poredajte: %{field_lower_first}, %{order}', ASC: 'rastuće', DESC: 'opadajuće' },
   auth: {
     auth_check_error: 'Prijavite se da nastavite',
     user_menu: 'Nalog',

@@ -48,7 +48,7 @@ export function Composer({ reference, thread }: ComposerProps) {
   });
 
   return (
-    <Stack sx={{ gap: 0.5, mt: 2.5, displayPrint: 'none' }}>
+    <Stack sx={{ '& .MuiFormHelperText-root': { mb: 0.5 }, displayPrint: 'none' }}>
       <TextField
         multiline
         minRows={2}

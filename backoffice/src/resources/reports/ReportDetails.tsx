@@ -1,4 +1,4 @@
-import { Box, Link, Typography } from '@mui/material';
+import { Box, Link, Stack, Typography } from '@mui/material';
 import { LinkBase } from 'react-admin';
 import { useSession } from '../../api/session';
 import { DetailList } from '../../components/DetailList';
@@ -28,7 +28,7 @@ export function ReportContent({ report }: { report: Report }) {
   const { lat, lon, unit, linked_notice, photo_urls } = report;
   return (
     <Section title={t('reports.report')}>
-      <Box sx={{ '& > * + *': { mt: 2.5 } }}>
+      <Stack sx={{ gap: 2.5 }}>
         {report.text && (
           <Typography sx={{ ...PLAIN_TEXT_STYLE, fontSize: 17, lineHeight: 1.55 }}>
             {report.text}
@@ -64,7 +64,7 @@ export function ReportContent({ report }: { report: Report }) {
             ))}
           </Box>
         )}
-      </Box>
+      </Stack>
     </Section>
   );
 }

@@ -6,6 +6,7 @@ import { colors, PLAIN_TEXT_STYLE } from '../../theme';
 import { Composer } from './Composer';
 import type { Report } from './useReport';
 
+const THREAD_STYLE = { gap: 1, mb: 2.5, '&:empty': { display: 'none' }, '@media print': { mb: 0 } };
 const CITIZEN_STYLE = { alignSelf: 'start', maxWidth: '85%', bgcolor: colors.background };
 const POLICE_STYLE = { alignSelf: 'end', maxWidth: '85%', bgcolor: colors.primaryTint };
 
@@ -41,7 +42,7 @@ export function MessageThread({ report }: { report: Report }) {
       hint={t('reports.messages_hint')}
       sx={report.messages.length === 0 ? { displayPrint: 'none' } : undefined}
     >
-      <Stack sx={{ gap: 1 }}>
+      <Stack sx={THREAD_STYLE}>
         {report.messages.map(message => (
           <Entry
             key={message.id}
@@ -67,7 +68,7 @@ export function NoteThread({ report }: { report: Report }) {
         displayPrint: report.notes.length === 0 ? 'none' : 'block',
       }}
     >
-      <Stack sx={{ gap: 1 }}>
+      <Stack sx={THREAD_STYLE}>
         {report.notes.map(note => (
           <Entry
             key={note.id}

@@ -32,10 +32,11 @@ function OptionListInput({ path, isLookup }: FieldProps) {
   return (
     <ListInput
       source={path}
+      isCompact
       itemLabel={t('services.option')}
       renderItem={optionPath => (
         <>
-          <LocalizedInput source={`${optionPath}.label`} label={t('services.label')} isRequired />
+          <LocalizedInput source={`${optionPath}.label`} label={t('services.option')} isRequired />
           {isLookup ? (
             <TextInput
               source={`${optionPath}.value`}

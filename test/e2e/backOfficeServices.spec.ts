@@ -1,0 +1,120 @@
+import { expect, test, type BackOfficeDriver } from './support';
+
+function getGroup(backOffice: BackOfficeDriver, name: string) {
+  return backOffice.page.getByRole('group', { name, exact: true });
+}
+
+async function startService(backOffice: BackOfficeDriver, kind: string, title: string) {
+  await backOffice.signIn('all');
+  await backOffice.open('/services/create');
+  await backOffice.page.getByRole('radio', { name: new RegExp(`^${kind} `) }).check();
+  await backOffice.enterText('Name (Serbian)', title);
+  await backOffice.selectOption('Group', 'Citizen services');
+}
+
+test('a form built field by field appears in the app, and its answers in the inbox', async ({
+  app,
+  page,
+  backOffice,
+}) => {
+  const [firstField, secondField] = [
+    getGroup(backOffice, 'Field 1'),
+    getGroup(backOffice, 'Field 2'),
+  ];
+  await startService(backOffice, 'Form', 'Нађена ствар');
+  await backOffice.pressButton('Add field');
+  await backOffice.enterText('Label (Serbian)', 'Предмет', firstField);
+  await backOffice.selectOption('Answer type', 'Choice from a list', firstField);
+  await backOffice.pressButton('Add option');
+  await backOffice.enterText('Option (Serbian)', 'Бицикл');
+  await backOffice.pressButton('Add field');
+  await backOffice.enterText('Label (Serbian)', 'Боја рама', secondField);
+  await backOffice.selectOption('Shown only when', 'Predmet: Bicikl', secondField);
+  await backOffice.saveRecord();
+
+  await app.open();
+  await page.getByRole('button', { name: /^Nađena stvar/ }).click();
+  await expect(page.getByRole('textbox', { name: 'Boja rama' })).toHaveCount(0);
+  await page.getByRole('button', { name: /^Predmet/ }).click();
+  await page.getByRole('radio', { name: 'Bicikl' }).click();
+  await page.getByRole('textbox', { name: 'Boja rama' }).fill('Dark green');
+  await page.getByRole('button', { name: 'Submit', exact: true }).click();
+
+  const reference = await page.getByText(/^R-\d{4}-\d{6}$/).innerText();
+  await backOffice.open(`/reports/${reference}/show`);
+  await expect(backOffice.page.getByRole('region', { name: 'Report' })).toContainText(
+    /Predmet\s*Bicikl\s*Boja rama\s*Dark green/,
+  );
+});
+
+test('a lookup built in the back office offers its columns for import', async ({ backOffice }) => {
+  await startService(backOffice, 'Lookup', 'Паук служба');
+  await backOffice.pressButton('Add field');
+  await backOffice.enterText('Label (Serbian)', 'Таблице');
+  await backOffice.enterText('Column in the CSV file', 'plate');
+  await backOffice.pressButton('Add result');
+  await backOffice.enterText('Label (Serbian)', 'Паркинг', getGroup(backOffice, 'Result 1'));
+  await backOffice.enterText(
+    'Column in the CSV file',
+    'car_park',
+    getGroup(backOffice, 'Result 1'),
+  );
+  await backOffice.saveRecord();
+
+  await backOffice.open('/datasets');
+  await backOffice.pressButton(
+    'Import CSV',
+    backOffice.page.getByRole('region', { name: 'Pauk služba' }),
+  );
+
+  await expect(backOffice.page.getByRole('dialog')).toContainText('plate, car_park');
+});
+
+test("the server's error opens the collapsed input that it belongs to", async ({ backOffice }) => {
+  const field = getGroup(backOffice, 'Field 1');
+  await startService(backOffice, 'Form', 'Нађена ствар');
+  await backOffice.pressButton('Add field');
+  await backOffice.enterText('Label (Serbian)', 'Предмет');
+  await backOffice.pressButton('Advanced settings', field);
+  await backOffice.enterText('Format', '[0-9');
+  await backOffice.pressButton('Advanced settings', field);
+
+  await backOffice.pressButton('Save');
+
+  const patternInput = field.getByRole('textbox', { name: 'Format' });
+  await expect(patternInput).toHaveAttribute('aria-invalid', 'true');
+  await expect(patternInput).toBeFocused();
+});
+
+test('a form refused for having no field saves once it has one', async ({ backOffice }) => {
+  await startService(backOffice, 'Form', 'Нађена ствар');
+  await backOffice.pressButton('Save');
+  await expect(
+    backOffice.page.getByRole('region', { name: 'Form' }).locator('[aria-invalid=true]'),
+  ).toBeVisible();
+
+  await backOffice.pressButton('Add field');
+  await backOffice.enterText('Label (Serbian)', 'Предмет');
+
+  await backOffice.saveRecord();
+});
+
+for (const id of [
+  'lost-document',
+  'document-ready',
+  'fines',
+  'accident-guide',
+  'road-conditions',
+  'news',
+]) {
+  test(`saving ${id} unchanged keeps its definition`, async ({ backOffice, staffApi }) => {
+    const editor = await staffApi('editor');
+    const { revision, updated_at, ...expected } = (await editor.get(`/services/${id}`)).data;
+    await backOffice.signIn('editor');
+    await backOffice.open(`/services/${id}`);
+
+    await backOffice.saveRecord();
+
+    expect((await editor.get(`/services/${id}`)).data).toMatchObject(expected);
+  });
+}
