@@ -153,7 +153,7 @@ export const reports = {
   },
   police: { sr: 'Полиција', en: 'Police' },
   you: { sr: 'Ви', en: 'You' },
-  writeReply: { sr: 'Напишите одговор', en: 'Write a reply' },
+  writeReply: { sr: 'Ваш одговор', en: 'Write a reply' },
   sendReply: { sr: 'Пошаљите одговор', en: 'Send reply' },
   replyReopens: { sr: 'Одговор поново отвара пријаву.', en: 'A reply reopens the report.' },
   replySending: { sr: 'Шаље се…', en: 'Sending…' },

@@ -6,6 +6,7 @@ import { Icon } from '../../components/Icon';
 import { PhotoViewer } from '../../components/PhotoViewer';
 import { Touchable } from '../../components/Touchable';
 import { useDevice } from '../../hooks/useRuntime';
+import { useIsLargeText } from '../../hooks/useTextWidth';
 import { MAX_PHOTO_COUNT } from '../../reports/reportLimits';
 import { createStyles, radius, spacing } from '../../theme';
 
@@ -27,15 +28,19 @@ export function ReportPhoto({ fileName, number }: { fileName: string; number: nu
   const { t } = useTranslation();
   const styles = useStyles();
   const uri = usePhotoUri(fileName);
+  const isLargeText = useIsLargeText();
   const [isOpen, setIsOpen] = useState(false);
   const label = t('reportForm.photo', { number });
   if (uri === null) {
     return (
-      <View style={styles.thumbnail}>
+      <View
+        accessible
+        role="img"
+        aria-label={`${label}: ${t('reportForm.photoMissing')}`}
+        style={styles.thumbnail}
+      >
         <Icon name="alert-circle" color="danger" />
-        <AppText variant="tile" maxFontSizeMultiplier={1}>
-          {t('reportForm.photoMissing')}
-        </AppText>
+        {!isLargeText && <AppText variant="tile">{t('reportForm.photoMissing')}</AppText>}
       </View>
     );
   }
