@@ -1,21 +1,40 @@
 import { DarkTheme, DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState } from 'react';
 import { useDeviceState } from '../hooks/useRuntime';
+import { BrowserScreen } from '../screens/browser/BrowserScreen';
 import { DocumentCheckScreen } from '../screens/checks/DocumentCheckScreen';
 import { DocumentResultScreen } from '../screens/checks/DocumentResultScreen';
 import { ViolationCheckScreen } from '../screens/checks/ViolationCheckScreen';
 import { ViolationResultScreen } from '../screens/checks/ViolationResultScreen';
+import { FaqScreen } from '../screens/faq/FaqScreen';
+import { LiveViewScreen } from '../screens/liveView/LiveViewScreen';
+import { ArticleScreen } from '../screens/news/ArticleScreen';
+import { MediaContactsScreen } from '../screens/news/MediaContactsScreen';
+import { WantedNoticeScreen } from '../screens/notices/WantedNoticeScreen';
+import { WantedNoticesScreen } from '../screens/notices/WantedNoticesScreen';
+import { renderRecoverableScreen } from '../screens/recovery/RecoveryScreen';
+import { ReportDetailScreen } from '../screens/reports/detail/ReportDetailScreen';
+import { CorruptionReportScreen } from '../screens/reports/form/CorruptionReportScreen';
+import { CrimeReportScreen } from '../screens/reports/form/CrimeReportScreen';
+import { FeedbackScreen } from '../screens/reports/form/FeedbackScreen';
+import { MyReportsScreen } from '../screens/reports/MyReportsScreen';
+import { ReportConfirmationScreen } from '../screens/reports/ReportConfirmationScreen';
+import { ServiceFormScreen } from '../screens/services/ServiceFormScreen';
+import { ServiceLookupResultScreen } from '../screens/services/ServiceLookupResultScreen';
+import { ServiceLookupScreen } from '../screens/services/ServiceLookupScreen';
+import { ServicePageScreen } from '../screens/services/ServicePageScreen';
+import { ServiceUnavailableScreen } from '../screens/services/ServiceUnavailableScreen';
 import { AboutScreen } from '../screens/settings/AboutScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
-import { renderRecoverableScreen } from '../screens/recovery/RecoveryScreen';
+import { SmsServicesScreen } from '../screens/sms/SmsServicesScreen';
+import { UnitScreen } from '../screens/units/UnitScreen';
 import { useTheme } from '../theme';
 import { BackgroundTasks } from './BackgroundTasks';
-import { Stack } from './navigators';
-import { newsRoutes } from './newsRoutes';
-import { registryRoutes } from './registryRoutes';
-import { reportRoutes } from './reportRoutes';
 import { TabNavigator } from './TabNavigator';
-import { unitRoutes } from './unitRoutes';
+import type { StackParamList } from './types';
+
+const Stack = createNativeStackNavigator<StackParamList>();
 
 function useNavigationTheme(): Theme {
   const { colors, isDark } = useTheme();
@@ -43,10 +62,26 @@ export function RootNavigator() {
         <Stack.Screen name="ViolationResult" component={ViolationResultScreen} />
         <Stack.Screen name="DocumentCheck" component={DocumentCheckScreen} />
         <Stack.Screen name="DocumentResult" component={DocumentResultScreen} />
-        {reportRoutes}
-        {registryRoutes}
-        {newsRoutes}
-        {unitRoutes}
+        <Stack.Screen name="CrimeReport" component={CrimeReportScreen} />
+        <Stack.Screen name="CorruptionReport" component={CorruptionReportScreen} />
+        <Stack.Screen name="Feedback" component={FeedbackScreen} />
+        <Stack.Screen name="ReportConfirmation" component={ReportConfirmationScreen} />
+        <Stack.Screen name="MyReports" component={MyReportsScreen} />
+        <Stack.Screen name="ReportDetail" component={ReportDetailScreen} />
+        <Stack.Screen name="ServiceForm" component={ServiceFormScreen} />
+        <Stack.Screen name="ServiceLookup" component={ServiceLookupScreen} />
+        <Stack.Screen name="ServiceLookupResult" component={ServiceLookupResultScreen} />
+        <Stack.Screen name="ServicePage" component={ServicePageScreen} />
+        <Stack.Screen name="ServiceUnavailable" component={ServiceUnavailableScreen} />
+        <Stack.Screen name="SmsServices" component={SmsServicesScreen} />
+        <Stack.Screen name="Article" component={ArticleScreen} />
+        <Stack.Screen name="MediaContacts" component={MediaContactsScreen} />
+        <Stack.Screen name="WantedNotices" component={WantedNoticesScreen} />
+        <Stack.Screen name="WantedNotice" component={WantedNoticeScreen} />
+        <Stack.Screen name="Faq" component={FaqScreen} />
+        <Stack.Screen name="Browser" component={BrowserScreen} />
+        <Stack.Screen name="Unit" component={UnitScreen} />
+        <Stack.Screen name="LiveView" component={LiveViewScreen} />
       </Stack.Navigator>
       {isReady && <BackgroundTasks />}
     </NavigationContainer>

@@ -1,10 +1,13 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { EmergencyScreen } from '../screens/emergency/EmergencyScreen';
+import { HomeScreen } from '../screens/home/HomeScreen';
+import { NewsScreen } from '../screens/news/NewsScreen';
 import { renderRecoverableScreen } from '../screens/recovery/RecoveryScreen';
-import { Tab } from './navigators';
-import { newsTab } from './newsRoutes';
-import { registryTab } from './registryRoutes';
+import { UnitsScreen } from '../screens/units/UnitsScreen';
 import { TabBar } from './TabBar';
-import { unitTab } from './unitRoutes';
+import type { TabParamList } from './types';
+
+const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator() {
   return (
@@ -13,9 +16,9 @@ export function TabNavigator() {
       screenLayout={renderRecoverableScreen}
       screenOptions={{ headerShown: false }}
     >
-      {registryTab}
-      {newsTab}
-      {unitTab}
+      <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="News" component={NewsScreen} />
+      <Tab.Screen name="Units" component={UnitsScreen} />
       <Tab.Screen name="Emergency" component={EmergencyScreen} />
     </Tab.Navigator>
   );
