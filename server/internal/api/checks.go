@@ -35,7 +35,7 @@ func (s *Server) checkViolation(w http.ResponseWriter, r *http.Request) error {
 	if err != nil {
 		return err
 	}
-	if err := s.limitCheck(r); err != nil {
+	if err := s.reserveCheckQuota(r); err != nil {
 		return err
 	}
 	violation, err := s.store.FindViolation(r.Context(), query)
@@ -68,7 +68,7 @@ func (s *Server) checkDocument(w http.ResponseWriter, r *http.Request) error {
 	if err != nil {
 		return err
 	}
-	if err := s.limitCheck(r); err != nil {
+	if err := s.reserveCheckQuota(r); err != nil {
 		return err
 	}
 	status, err := s.store.GetDocumentStatus(r.Context(), query)

@@ -52,9 +52,23 @@ var contentMessages = messageTable{
 		sr: "Изаберите постојећу полицијску управу.",
 		en: "Choose an existing directorate.",
 	},
-	domain.CodeContactChannelRequired: {
-		sr: "Унесите телефон или адресу е-поште.",
-		en: "Enter a phone number or an email address.",
+	domain.CodeServicePaused: {
+		status: http.StatusConflict,
+		sr:     "Услуга је привремено обустављена.",
+		en:     "This service is paused.",
+	},
+	domain.CodeInvalidFieldName: {
+		sr: "Назив почиње малим словом и садржи до 40 знакова: a–z, 0–9 и _.",
+		en: "A name starts with a lower-case letter and has up to 40 characters: a–z, 0–9 and _.",
+	},
+	domain.CodeInvalidConditionField: {sr: "Наведите раније поље типа select или switch.", en: "Name an earlier select or switch field."},
+	domain.CodeInvalidPattern: {
+		sr: "Регуларни израз није исправан или користи неподржану синтаксу. Дозвољени су знакови, класе, групе, | и понављања; цртицу у класи ставите на крај.",
+		en: "The pattern is malformed or uses unsupported syntax. Use characters, classes, groups, | and repetitions, and put a dash last in a class.",
+	},
+	domain.CodePatternTooComplex: {
+		sr: "Регуларни израз би могао да блокира апликацију. Уклоните угнијежђена понављања или замијените * и + границом као што је {1,10}.",
+		en: "The pattern could freeze a phone. Remove nested repetitions, or replace * and + with a bound such as {1,10}.",
 	},
 	domain.CodeInvalidLookupKey: {
 		sr: "Прекидач не може бити поље за претрагу.",

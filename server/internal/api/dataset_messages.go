@@ -12,28 +12,6 @@ var datasetMessages = messageTable{
 		sr:     "Ова евиденција још није учитана, па провјера тренутно није могућа.",
 		en:     "This list has not been loaded yet, so the check is not possible right now.",
 	},
-	domain.CodeServicePaused: {
-		status: http.StatusConflict,
-		sr:     "Услуга је привремено обустављена.",
-		en:     "This service is paused.",
-	},
-	domain.CodeLatinRequired:     {sr: "Користите латинична слова.", en: "Use Latin letters."},
-	domain.CodeInvalidIdentifier: {sr: "Користите само слова и цифре.", en: "Use only letters and digits."},
-	domain.CodeInvalidNumber:     {sr: "Унесите број, на примјер 12 или 12,5.", en: "Enter a number, such as 12 or 12.5."},
-
-	domain.CodeInvalidFieldName: {
-		sr: "Назив почиње малим словом и садржи до 40 знакова: a–z, 0–9 и _.",
-		en: "A name starts with a lower-case letter and has up to 40 characters: a–z, 0–9 and _.",
-	},
-	domain.CodeInvalidConditionField: {sr: "Наведите раније поље типа select или switch.", en: "Name an earlier select or switch field."},
-	domain.CodeInvalidPattern: {
-		sr: "Образац није исправан или користи неподржану синтаксу. Дозвољени су знакови, класе, групе, | и понављања; цртицу у класи ставите на крај.",
-		en: "The pattern is malformed or uses unsupported syntax. Use characters, classes, groups, | and repetitions, and put a dash last in a class.",
-	},
-	domain.CodePatternTooComplex: {
-		sr: "Образац би могао да заледи телефон. Уклоните угнијежђена понављања, или замијените * и + границом као што је {1,10}.",
-		en: "The pattern could freeze a phone. Remove nested repetitions, or replace * and + with a bound such as {1,10}.",
-	},
 
 	codeInvalidCSV: {
 		sr: "Датотека није исправна и ништа није промијењено. Прва грешка: {problem}",
@@ -46,7 +24,7 @@ var datasetMessages = messageTable{
 	},
 	domain.CodeTooManyRemovals: {
 		status: http.StatusConflict,
-		sr:     "Из листе {list} било би уклоњено {removed_count} од {row_count} редова, више од {max_percent}%. Ако је датотека потпуна, поновите увоз с опцијом force.",
+		sr:     "Са листе {list} било би уклоњено {removed_count} од {row_count} редова, више од {max_percent}%. Ако је датотека потпуна, поновите увоз с опцијом force.",
 		en:     "This would remove {removed_count} of the {row_count} rows of {list}, over {max_percent}%. If the file is complete, repeat the import with the force option.",
 	},
 	domain.CodeInvalidEncoding: {
@@ -66,7 +44,7 @@ var datasetMessages = messageTable{
 		en: "The row is longer than {max} MB. Look for an unclosed quotation mark.",
 	},
 	domain.CodeTooManyCells: {
-		sr: "Ред има више ћелија него заглавље. Ћелију која садржи раздвојник ставите под наводнике.",
+		sr: "Ред има више ћелија него заглавље. Ћелију која садржи знак за раздвајање колона ставите под наводнике.",
 		en: "The row has more cells than the header. Quote each cell that contains the delimiter.",
 	},
 	domain.CodeMissingColumn: {
@@ -75,7 +53,7 @@ var datasetMessages = messageTable{
 	},
 	domain.CodeDuplicateColumn: {sr: "Ова колона се понавља у заглављу. Задржите једну.", en: "The header has this column more than once. Keep one."},
 	domain.CodeConflictingRows: {
-		sr: "Ред {first_line} има исти кључ, а друге вриједности. Задржите један од та два реда.",
+		sr: "Ред {first_line} има исти кључ, а другачије вриједности. Задржите један од та два реда.",
 		en: "Line {first_line} has the same key with other values. Keep one of the two rows.",
 	},
 	domain.CodeEmptyCell:    {sr: "Ћелија је празна, а вриједност је обавезна.", en: "The cell is empty, but a value is required."},
@@ -89,7 +67,7 @@ var datasetMessages = messageTable{
 		en: "The date or time does not exist, or its format is unknown. Write 2026-03-12 or 12.03.2026, and a time as 14:30.",
 	},
 	domain.CodeAmbiguousNumber: {
-		sr: "Знак може одвајати и хиљаде и децимале. Упишите број без одвајања хиљада, на примјер 1234 или 1,23.",
+		sr: "Тачка или зарез овдје могу одвајати и хиљаде и децимале. Упишите број без одвајања хиљада, на примјер 1234 или 1,23.",
 		en: "The separator may mark thousands or decimals. Write the number without a thousands separator, such as 1234 or 1.23.",
 	},
 	domain.CodeTooManyDecimals: {sr: "Највећи број децимала је {max}.", en: "Use at most {max} decimal places."},

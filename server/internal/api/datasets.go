@@ -1,6 +1,7 @@
 package api
 
 import (
+	"cmp"
 	"errors"
 	"net/http"
 	"strings"
@@ -104,7 +105,7 @@ func parseImportOptions(r *http.Request) (domain.ImportOptions, error) {
 	replace, replaceErr := parseBoolQuery(r, "replace")
 	force, forceErr := parseBoolQuery(r, "force")
 	options := domain.ImportOptions{Replace: replace != nil && *replace, Force: force != nil && *force}
-	return options, errors.Join(replaceErr, forceErr)
+	return options, cmp.Or(replaceErr, forceErr)
 }
 
 // spoolBody receives the whole body first, so that a slow upload does not hold a dataset's lock.

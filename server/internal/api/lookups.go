@@ -29,7 +29,7 @@ func (s *Server) lookUpRow(w http.ResponseWriter, r *http.Request) error {
 	if err != nil {
 		return err
 	}
-	if err := s.limitCheck(r); err != nil {
+	if err := s.reserveCheckQuota(r); err != nil {
 		return err
 	}
 	match, err := s.store.FindLookupRow(r.Context(), service.ID, keyHash)

@@ -58,19 +58,22 @@ var requestMessages = messageTable{
 }
 
 var propertyMessages = messageTable{
-	domain.CodeRequired:      {sr: "Ово поље је обавезно.", en: "This field is required."},
-	domain.CodeNotAllowed:    {sr: "Ово поље овдје није дозвољено.", en: "This field is not allowed here."},
-	domain.CodeAlreadyExists: {sr: "Ова вриједност се већ користи.", en: "This value is already in use."},
-	domain.CodeInvalidType:   {sr: "Вриједност је погрешног типа.", en: "The value has the wrong type."},
-	domain.CodeInvalidFormat: {sr: "Вриједност није у исправном облику.", en: "The value is not in a valid format."},
-	domain.CodeInvalidOption: {sr: "Изаберите једну од понуђених вриједности.", en: "Choose one of the available values."},
-	domain.CodeInvalidDate:   {sr: "Унесите исправан датум.", en: "Enter a valid date."},
-	domain.CodeInvalidPhone:  {sr: "Унесите исправан број телефона.", en: "Enter a valid phone number."},
-	domain.CodeInvalidEmail:  {sr: "Унесите исправну адресу е-поште.", en: "Enter a valid email address."},
-	domain.CodeTooShort:      {sr: "Најмањи број знакова је {min}.", en: "Enter at least {min} characters."},
-	domain.CodeTooLong:       {sr: "Највећи број знакова је {max}.", en: "Enter at most {max} characters."},
-	domain.CodeTooMany:       {sr: "Највећи број ставки је {max}.", en: "At most {max} items are allowed."},
-	domain.CodeOutOfRange:    {sr: "Вриједност мора бити од {min} до {max}.", en: "The value must be from {min} to {max}."},
+	domain.CodeRequired:          {sr: "Ово поље је обавезно.", en: "This field is required."},
+	domain.CodeNotAllowed:        {sr: "Ово поље овдје није дозвољено.", en: "This field is not allowed here."},
+	domain.CodeAlreadyExists:     {sr: "Ова вриједност се већ користи.", en: "This value is already in use."},
+	domain.CodeInvalidType:       {sr: "Вриједност је погрешног типа.", en: "The value has the wrong type."},
+	domain.CodeInvalidFormat:     {sr: "Вриједност није у исправном облику.", en: "The value is not in a valid format."},
+	domain.CodeInvalidOption:     {sr: "Изаберите једну од понуђених вриједности.", en: "Choose one of the available values."},
+	domain.CodeInvalidDate:       {sr: "Унесите исправан датум.", en: "Enter a valid date."},
+	domain.CodeInvalidPhone:      {sr: "Унесите исправан број телефона.", en: "Enter a valid phone number."},
+	domain.CodeInvalidEmail:      {sr: "Унесите исправну адресу е-поште.", en: "Enter a valid email address."},
+	domain.CodeLatinRequired:     {sr: "Користите латинична слова.", en: "Use Latin letters."},
+	domain.CodeInvalidIdentifier: {sr: "Користите само слова и цифре.", en: "Use only letters and digits."},
+	domain.CodeInvalidNumber:     {sr: "Унесите број, на примјер 12 или 12,5.", en: "Enter a number, such as 12 or 12.5."},
+	domain.CodeTooShort:          {sr: "Најмањи број знакова је {min}.", en: "Enter at least {min} characters."},
+	domain.CodeTooLong:           {sr: "Највећи број знакова је {max}.", en: "Enter at most {max} characters."},
+	domain.CodeTooMany:           {sr: "Највећи број ставки је {max}.", en: "At most {max} items are allowed."},
+	domain.CodeOutOfRange:        {sr: "Вриједност мора бити од {min} до {max}.", en: "The value must be from {min} to {max}."},
 }
 
 var imageMessages = messageTable{

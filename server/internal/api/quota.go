@@ -58,8 +58,8 @@ func (q quota) buildClaims(addressKey, clientKey string) []ratelimit.Claim {
 	return []ratelimit.Claim{{Limiter: q.perAddress, Key: addressKey}, {Limiter: q.perClient, Key: clientKey}}
 }
 
-// limitCheck uses one unit of the caller's quota of checks and lookups.
-func (s *Server) limitCheck(r *http.Request) error {
+// reserveCheckQuota uses one unit of the caller's quota of checks and lookups.
+func (s *Server) reserveCheckQuota(r *http.Request) error {
 	_, err := s.reserveInstallQuota(r, s.limiters.checks)
 	return err
 }

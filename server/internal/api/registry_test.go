@@ -157,7 +157,7 @@ func TestGetFormVersion_ReturnsEachVersionOfHiddenForm(t *testing.T) {
 	for version, expectedFieldCount := range map[int]int{1: 1, 2: 2} {
 		form, err := f.store.GetFormVersion(t.Context(), "sample", version)
 		require.NoError(t, err)
-		require.Len(t, form.Config.Fields, expectedFieldCount)
+		require.Len(t, form.Fields, expectedFieldCount)
 	}
 }
 

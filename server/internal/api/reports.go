@@ -5,7 +5,6 @@ import (
 	"cmp"
 	"context"
 	"errors"
-	"math"
 	"net/http"
 
 	"pozornik/server/internal/domain"
@@ -28,7 +27,7 @@ func (s *Server) createReport(w http.ResponseWriter, r *http.Request) error {
 	if !ok {
 		return domain.NewFieldError("local_id", domain.CodeInvalidFormat, nil)
 	}
-	// Concurrent copies of one report take turns, so that they do not exhaust the quota together.
+	// Concurrent copies of one report are serialized, so that they do not exhaust the quota together.
 	release, err := s.reportLocks.acquire(r.Context(), localIDHash)
 	if err != nil {
 		return err
@@ -94,21 +93,19 @@ func (s *Server) storeReport(r *http.Request, localIDHash domain.LocalIDHash, up
 // the version that the citizen filled in, whatever has become of the service since.
 func (s *Server) validateSubmission(ctx context.Context, upload *reportUpload) (domain.ReportSubmission, error) {
 	submission := upload.submission.Normalize()
-	if err := cmp.Or(submission.Validate(upload.photoCount), upload.photoErr); err != nil || submission.Kind != domain.ReportService {
+	if err := cmp.Or(submission.Validate(upload.photoCount), upload.photoErr); err != nil {
 		return submission, err
 	}
-	// Versions are 32-bit in the database, and no form has version 0 or the highest one.
-	version := min(max(*submission.ServiceVersion, 0), math.MaxInt32)
-	form, err := s.store.GetFormVersion(ctx, *submission.ServiceID, version)
+	if submission.Kind != domain.ReportService {
+		return submission, nil
+	}
+	form, err := s.store.GetFormVersion(ctx, *submission.ServiceID, *submission.ServiceVersion)
 	if errors.Is(err, domain.ErrNotFound) {
 		return submission, domain.NewFieldError("service_id", domain.CodeUnknownForm, nil)
 	}
 	if err != nil {
 		return submission, err
 	}
-	answers, answerFailures := domain.ValidateAnswers(form.Config.Fields, submission.Answers)
-	submission.Answers = answers
-	failures := domain.FieldErrors{}
-	failures.Merge("answers", answerFailures)
-	return submission, failures.Err()
+	submission.Answers, err = domain.NormalizeAnswers(form.Fields, submission.Answers)
+	return submission, err
 }

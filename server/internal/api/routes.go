@@ -6,11 +6,12 @@ import (
 	"time"
 
 	"pozornik/server/internal/domain"
+	"pozornik/server/internal/postgres"
 )
 
 const (
 	defaultTimeout = 30 * time.Second
-	// uploadTimeout lets a slow link finish.
+	// uploadTimeout lets a slow link finish an upload or a download.
 	uploadTimeout = 10 * time.Minute
 )
 
@@ -27,15 +28,33 @@ type route struct {
 
 // listRoutes returns exactly the operations of openapi.yaml.
 func (s *Server) listRoutes() []route {
-	admins := allowRoles(domain.RoleAdmin)
+	admins, editors := allowRoles(domain.RoleAdmin), allowRoles(domain.RoleEditor)
 	reviewers := allowRoles(domain.RoleTriage, domain.RoleInternalAffairs)
 	return slices.Concat([]route{
 		{pattern: "GET /healthz", access: public, handle: s.getHealth},
 		{pattern: "GET /readyz", access: public, handle: s.getReadiness},
 
+		{pattern: "POST /v1/checks/violation", access: public, handle: s.checkViolation},
+		{pattern: "GET /v1/violation-photos/{name}", access: public, handle: s.getViolationPhoto, timeout: uploadTimeout},
+		{pattern: "POST /v1/checks/document", access: public, handle: s.checkDocument},
+		{pattern: "POST /v1/services/{id}/lookup", access: public, handle: s.lookUpRow},
+
 		{pattern: "POST /v1/reports", access: public, handle: s.createReport, timeout: uploadTimeout},
 		{pattern: "GET /v1/report-status", access: public, handle: s.getReportStatus},
 		{pattern: "POST /v1/report-messages", access: public, handle: s.createCitizenMessage},
+
+		{pattern: "GET /v1/services", access: public, handle: s.serveCached(s.loadRegistry)},
+		{pattern: "GET /v1/sms-services", access: public, handle: s.serveCached(s.loadSMSServices)},
+		{pattern: "GET /v1/articles", access: public, handle: s.serveCached(s.loadArticlePage)},
+		{pattern: "GET /v1/articles/{id}", access: public, handle: s.serveCached(s.loadArticle)},
+		{pattern: "GET /v1/wanted-notices", access: public, handle: s.serveCached(s.loadWantedNotices)},
+		{pattern: "GET /v1/wanted-notices/{id}", access: public, handle: s.serveCached(s.loadWantedNotice)},
+		{pattern: "GET /v1/faq", access: public, handle: serveTable(s, postgres.FAQItems)},
+		{pattern: "GET /v1/units", access: public, handle: serveTable(s, postgres.Units)},
+		{pattern: "GET /v1/media-contacts", access: public, handle: serveTable(s, postgres.MediaContacts)},
+		{pattern: "GET /v1/live-views", access: public, handle: serveTable(s, postgres.LiveViews)},
+		{pattern: "GET /v1/emergency-numbers", access: public, handle: serveTable(s, postgres.EmergencyNumbers)},
+		{pattern: "GET /v1/files/{name}", access: public, handle: s.getPublicFile, timeout: uploadTimeout},
 
 		{pattern: "GET /v1/staff/reports", access: reviewers, handle: s.listStaffReports},
 		{pattern: "GET /v1/staff/reports/{reference}", access: reviewers, handle: s.getStaffReport},
@@ -51,7 +70,30 @@ func (s *Server) listRoutes() []route {
 		{pattern: "GET /v1/staff/accounts/{id}", access: admins, handle: s.getAccountByID},
 		{pattern: "PUT /v1/staff/accounts/{id}", access: admins, handle: s.replaceAccount},
 		{pattern: "GET /v1/staff/audit-events", access: admins, handle: s.listAuditEvents},
-	}, s.datasetRoutes(), s.contentRoutes())
+
+		{pattern: "GET /v1/staff/datasets", access: admins, handle: s.listDatasets},
+		{pattern: "POST /v1/staff/datasets/{name}/imports", access: admins, handle: s.importDataset, timeout: uploadTimeout},
+		{pattern: "PUT /v1/staff/violations/{ref}/photo", access: admins, handle: s.replaceViolationPhoto, timeout: uploadTimeout},
+
+		{pattern: "POST /v1/staff/files", access: editors, handle: s.uploadFile, timeout: uploadTimeout},
+		{pattern: "GET /v1/staff/files/{name}", access: editors, handle: s.getStaffFile, timeout: uploadTimeout},
+	},
+
+		buildRecordRoutes(s, editors, "service-groups", postgres.ServiceGroups),
+		buildRecordRoutes(s, editors, "services", postgres.Services,
+			filterByValue("group_id"), filterByOption("kind", domain.ServiceKinds...)),
+		buildRecordRoutes(s, editors, "articles", postgres.Articles,
+			filterByOption("category", domain.ArticleCategories...),
+			filterByOption("status", domain.ArticleDraft, domain.ArticlePublished)),
+		buildRecordRoutes(s, editors, "wanted-notices", postgres.WantedNotices,
+			filterByOption("kind", domain.NoticeKinds...),
+			filterByOption("status", domain.NoticeActive, domain.NoticeResolved)),
+		buildRecordRoutes(s, editors, "faq", postgres.FAQItems),
+		buildRecordRoutes(s, editors, "units", postgres.Units, filterByOption("type", domain.UnitTypes...)),
+		buildRecordRoutes(s, editors, "media-contacts", postgres.MediaContacts),
+		buildRecordRoutes(s, editors, "live-views", postgres.LiveViews),
+		buildRecordRoutes(s, editors, "emergency-numbers", postgres.EmergencyNumbers),
+	)
 }
 
 // listUndocumentedRoutes returns the routes that are no part of the API.

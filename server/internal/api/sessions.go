@@ -42,8 +42,7 @@ func (s *Server) createSession(w http.ResponseWriter, r *http.Request) error {
 		return err
 	}
 
-	event := newAuditEvent(r, domain.AuditSignIn, account.ID)
-	event.AccountID = account.ID
+	event := domain.AuditEvent{AccountID: account.ID, Action: domain.AuditSignIn, Resource: getStaffResource(r), ResourceID: account.ID}
 	if err := s.store.RecordAuditEvent(r.Context(), event); err != nil {
 		return err
 	}

@@ -15,14 +15,7 @@ type reportSummaryResponse struct {
 }
 
 func newReportSummaryResponse(summary domain.ReportSummary, locale domain.Locale) reportSummaryResponse {
-	return reportSummaryResponse{ReportSummary: summary, ServiceTitle: resolveNullableText(summary.ServiceTitle, locale)}
-}
-
-func resolveNullableText(text *domain.LocalizedText, locale domain.Locale) *string {
-	if text == nil {
-		return nil
-	}
-	return new(text.Resolve(locale))
+	return reportSummaryResponse{ReportSummary: summary, ServiceTitle: domain.ResolveOptionalText(summary.ServiceTitle, locale)}
 }
 
 func (s *Server) listStaffReports(w http.ResponseWriter, r *http.Request) error {

@@ -36,15 +36,18 @@ type recordHandlers[T any, R recordPointer[T]] struct {
 	filters []listFilter
 }
 
-func buildRecordRoutes[T any, R recordPointer[T]](s *Server, resource string, table *postgres.Table[R], filters ...listFilter) []route {
+// buildRecordRoutes returns the routes that list, create, read, replace and delete the records of table.
+func buildRecordRoutes[T any, R recordPointer[T]](
+	s *Server, allowed access, resource string, table *postgres.Table[R], filters ...listFilter,
+) []route {
 	handlers := recordHandlers[T, R]{server: s, table: table, filters: filters}
-	path, editor := "/v1/staff/"+resource, allowRoles(domain.RoleEditor)
+	path := staffPathPrefix + resource
 	return []route{
-		{pattern: "GET " + path, access: editor, handle: handlers.listRecords},
-		{pattern: "POST " + path, access: editor, handle: handlers.createRecord},
-		{pattern: "GET " + path + "/{id}", access: editor, handle: handlers.getRecord},
-		{pattern: "PUT " + path + "/{id}", access: editor, handle: handlers.replaceRecord},
-		{pattern: "DELETE " + path + "/{id}", access: editor, handle: handlers.deleteRecord},
+		{pattern: "GET " + path, access: allowed, handle: handlers.listRecords},
+		{pattern: "POST " + path, access: allowed, handle: handlers.createRecord},
+		{pattern: "GET " + path + "/{id}", access: allowed, handle: handlers.getRecord},
+		{pattern: "PUT " + path + "/{id}", access: allowed, handle: handlers.replaceRecord},
+		{pattern: "DELETE " + path + "/{id}", access: allowed, handle: handlers.deleteRecord},
 	}
 }
 

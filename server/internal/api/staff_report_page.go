@@ -79,13 +79,13 @@ func (s *Server) buildStaffReportResponse(ctx context.Context, report domain.Rep
 		if err != nil {
 			return response, err
 		}
-		response.Answers = domain.FormatAnswers(form.Config.Fields, report.Answers, locale)
+		response.Answers = domain.FormatAnswers(form.Fields, report.Answers, locale)
 	}
 	if id := report.LinkedNoticeID; id != nil {
-		response.LinkedNotice = &linkedNotice{ID: *id, FullName: resolveNullableText(report.LinkedNoticeName, locale)}
+		response.LinkedNotice = &linkedNotice{ID: *id, FullName: domain.ResolveOptionalText(report.LinkedNoticeName, locale)}
 	}
 	if id := report.UnitID; id != nil {
-		response.Unit = &linkedUnit{ID: *id, Name: resolveNullableText(report.UnitName, locale)}
+		response.Unit = &linkedUnit{ID: *id, Name: domain.ResolveOptionalText(report.UnitName, locale)}
 	}
 	return response, nil
 }

@@ -84,7 +84,7 @@ func openTable(request Request, schema Schema) (*table, error) {
 func readValidRow[Record any](t *table, parseRecord func(*table) (Record, error)) (domain.ImportRow[Record], error) {
 	for len(t.problems) < domain.MaxImportProblemCount {
 		if err := t.readRow(); err != nil {
-			return domain.ImportRow[Record]{}, t.explainEnd(err)
+			return domain.ImportRow[Record]{}, t.mapReadError(err)
 		}
 		if len(t.cells) > len(t.header.names) && hasText(t.cells[len(t.header.names):]) {
 			t.problems = append(t.problems, domain.ImportProblem{Line: t.line, Failure: domain.NewError(domain.CodeTooManyCells, nil)})
@@ -98,8 +98,8 @@ func readValidRow[Record any](t *table, parseRecord func(*table) (Record, error)
 	return domain.ImportRow[Record]{}, newImportError(t.problems)
 }
 
-// explainEnd returns what the reader's err means for the import: io.EOF only for a valid file with rows.
-func (t *table) explainEnd(err error) error {
+// mapReadError returns what the reader's err means for the import: io.EOF only for a valid file with rows.
+func (t *table) mapReadError(err error) error {
 	if lineError, isLineError := errors.AsType[*domain.ImportError](err); isLineError {
 		return newImportError(append(t.problems, lineError.Problems...))
 	}

@@ -110,8 +110,8 @@ func (input AccountInput) buildAccount(failures FieldErrors) (Account, error) {
 	if len(account.Roles) == 0 {
 		failures.Add("roles", CodeRequired, nil)
 	}
-	if slices.ContainsFunc(account.Roles, func(role Role) bool { return !slices.Contains(Roles, role) }) {
-		failures.Add("roles", CodeInvalidOption, nil)
+	for _, role := range account.Roles {
+		checkOption(failures, "roles", role, Roles...)
 	}
 	if input.Password != "" && CountCharacters(input.Password) < MinPasswordLength {
 		failures.Add("password", CodeTooShort, Params{"min": MinPasswordLength})

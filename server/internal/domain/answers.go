@@ -35,6 +35,14 @@ func ValidateAnswers(fields []Field, answers Answers) (Answers, FieldErrors) {
 	return normalized, failures
 }
 
+// NormalizeAnswers is ValidateAnswers for a request whose property "answers" holds them.
+func NormalizeAnswers(fields []Field, answers Answers) (Answers, error) {
+	normalized, answerFailures := ValidateAnswers(fields, answers)
+	failures := FieldErrors{}
+	failures.Merge("answers", answerFailures)
+	return normalized, failures.Err()
+}
+
 // FormatAnswers returns the label and display text of each normalized answer,
 // in field order. What the citizen typed is not transliterated.
 func FormatAnswers(fields []Field, answers Answers, locale Locale) []LabeledValue {

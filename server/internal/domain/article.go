@@ -47,32 +47,32 @@ type Article struct {
 
 // Normalize implements Record.
 func (a *Article) Normalize() FieldErrors {
-	errs := FieldErrors{}
-	checkOption(errs, "category", a.Category, ArticleCategories...)
-	checkOption(errs, "status", a.Status, ArticleDraft, ArticlePublished)
-	errs.normalizeRequiredText("title", &a.Title, maxSentenceLength)
-	errs.normalizeRequiredHTML("body_html", &a.BodyHTML)
+	failures := FieldErrors{}
+	checkOption(failures, "category", a.Category, ArticleCategories...)
+	checkOption(failures, "status", a.Status, ArticleDraft, ArticlePublished)
+	failures.normalizeRequiredText("title", &a.Title, maxSentenceLength)
+	failures.normalizeRequiredHTML("body_html", &a.BodyHTML)
 	if a.PublishedAt != nil {
 		// PostgreSQL keeps microseconds, and refuses an offset over 15:59.
 		a.PublishedAt = new(a.PublishedAt.UTC().Truncate(time.Microsecond))
-		errs.checkRange("published_at", a.PublishedAt.Year(), minPublicationYear, maxPublicationYear)
+		failures.checkRange("published_at", a.PublishedAt.Year(), minPublicationYear, maxPublicationYear)
 	}
 
 	a.ImageURLs = append([]string{}, a.ImageURLs...)
-	if errs.checkItemCount("image_urls", len(a.ImageURLs), maxArticleFileCount) {
+	if failures.checkItemCount("image_urls", len(a.ImageURLs), maxArticleFileCount) {
 		for index, imageURL := range a.ImageURLs {
-			errs.checkImageURL(fmt.Sprintf("image_urls.%d", index), imageURL)
+			failures.checkImageURL(fmt.Sprintf("image_urls.%d", index), imageURL)
 		}
 	}
 	a.Attachments = append([]Attachment{}, a.Attachments...)
-	if errs.checkItemCount("attachments", len(a.Attachments), maxArticleFileCount) {
+	if failures.checkItemCount("attachments", len(a.Attachments), maxArticleFileCount) {
 		for index := range a.Attachments {
 			path := fmt.Sprintf("attachments.%d", index)
-			errs.normalizeRequiredText(path+".name", &a.Attachments[index].Name, maxSentenceLength)
-			errs.checkFileURL(path+".url", a.Attachments[index].URL)
+			failures.normalizeRequiredText(path+".name", &a.Attachments[index].Name, maxSentenceLength)
+			failures.checkFileURL(path+".url", a.Attachments[index].URL)
 		}
 	}
-	return errs
+	return failures
 }
 
 // SetPublicationTime fills an absent PublishedAt. An article that citizens could already read

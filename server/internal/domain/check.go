@@ -1,9 +1,6 @@
 package domain
 
-import (
-	"slices"
-	"time"
-)
+import "time"
 
 // CodeDatasetNotImported marks a check against a list that was never imported.
 const CodeDatasetNotImported Code = "dataset_not_imported"
@@ -85,9 +82,7 @@ type DocumentQuery struct {
 // Normalize returns the query with a normalized number, or a validation error.
 func (q DocumentQuery) Normalize() (DocumentQuery, error) {
 	failures := FieldErrors{}
-	if !slices.Contains(DocumentTypes, q.DocType) {
-		failures.Add("doc_type", CodeInvalidOption, nil)
-	}
+	checkOption(failures, "doc_type", q.DocType, DocumentTypes...)
 	q.DocNumber = checkIdentifier(failures, "doc_number", q.DocNumber, DocumentNumberValidator)
 	return q, failures.Err()
 }

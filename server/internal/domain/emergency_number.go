@@ -16,14 +16,14 @@ type EmergencyNumber struct {
 
 // Normalize implements Record.
 func (n *EmergencyNumber) Normalize() FieldErrors {
-	errs := FieldErrors{}
-	errs.normalizeRequiredText("label", &n.Label, maxNameLength)
-	errs.normalizeAppearance(&n.Icon, &n.Color, "call")
-	errs.checkSort(n.Sort)
+	failures := FieldErrors{}
+	failures.normalizeRequiredText("label", &n.Label, maxNameLength)
+	failures.normalizeAppearance(&n.Icon, &n.Color, "call")
+	failures.checkSort(n.Sort)
 	if n.Number = NormalizeText(n.Number); !IsValidPhone(n.Number) {
-		errs.checkFormat("number", n.Number, shortCodePattern)
+		failures.checkFormat("number", n.Number, shortCodePattern)
 	}
-	return errs
+	return failures
 }
 
 // SearchTexts implements Record.

@@ -11,12 +11,12 @@ type FAQItem struct {
 
 // Normalize implements Record.
 func (i *FAQItem) Normalize() FieldErrors {
-	errs := FieldErrors{}
-	errs.normalizeRequiredText("topic", &i.Topic, maxNameLength)
-	errs.normalizeRequiredText("question", &i.Question, maxSentenceLength)
-	errs.normalizeRequiredHTML("answer_html", &i.AnswerHTML)
-	errs.checkSort(i.Sort)
-	return errs
+	failures := FieldErrors{}
+	failures.normalizeRequiredText("topic", &i.Topic, maxNameLength)
+	failures.normalizeRequiredText("question", &i.Question, maxSentenceLength)
+	failures.normalizeRequiredHTML("answer_html", &i.AnswerHTML)
+	failures.checkSort(i.Sort)
+	return failures
 }
 
 // SearchTexts implements Record.

@@ -57,9 +57,9 @@ func validateField(field Field, earlierFields []Field) FieldErrors {
 	} else if slices.Contains(reservedFieldNames, field.Name) || findFieldIndex(earlierFields, field.Name) >= 0 {
 		failures.Add("name", CodeAlreadyExists, nil)
 	}
-	checkFieldText(failures, "label", field.Label, maxFieldLabelLength)
+	failures.checkLocalizedText("label", field.Label, maxFieldLabelLength)
 	if field.Hint != nil {
-		checkFieldText(failures, "hint", *field.Hint, maxFieldHintLength)
+		failures.checkLocalizedText("hint", *field.Hint, maxFieldHintLength)
 	}
 	if field.VisibleWhen != nil {
 		checkFieldCondition(failures, *field.VisibleWhen, earlierFields)
@@ -71,11 +71,6 @@ func validateField(field Field, earlierFields []Field) FieldErrors {
 	checkFieldConstraints(failures, field)
 	checkFieldOptions(failures, field)
 	return failures
-}
-
-func checkFieldText(failures FieldErrors, path string, text LocalizedText, maxLength int) {
-	failures.CheckLength(path+".sr", text.Sr, 1, maxLength)
-	failures.CheckLength(path+".en", text.En, 0, maxLength)
 }
 
 func checkFieldCondition(failures FieldErrors, condition FieldCondition, earlierFields []Field) {
@@ -105,9 +100,7 @@ func checkFieldConstraints(failures FieldErrors, field Field) {
 		failures.Add("max_length", CodeOutOfRange, Params{"min": 1, "max": maxAnswerLength})
 		return
 	}
-	if field.MinLength < 0 || field.MinLength > field.getMaxLength() {
-		failures.Add("min_length", CodeOutOfRange, Params{"min": 0, "max": field.getMaxLength()})
-	}
+	failures.checkRange("min_length", field.MinLength, 0, field.getMaxLength())
 	if failure := ValidatePattern(field.Pattern, field.getMaxLength()); failure != nil {
 		failures["pattern"] = failure
 	}
@@ -128,7 +121,7 @@ func checkFieldOptions(failures FieldErrors, field Field) {
 			if findOptionIndex(field, option.Value) < index {
 				failures.Add(path+".value", CodeAlreadyExists, nil)
 			}
-			checkFieldText(failures, path+".label", option.Label, maxFieldLabelLength)
+			failures.checkLocalizedText(path+".label", option.Label, maxFieldLabelLength)
 		}
 	}
 }

@@ -63,8 +63,7 @@ func sanitizeHTML(fragment string) string {
 
 func (f FieldErrors) normalizeRequiredHTML(path string, body *LocalizedText) {
 	*body = LocalizedText{Sr: sanitizeHTML(body.Sr), En: sanitizeHTML(body.En)}
-	f.CheckLength(path+".sr", body.Sr, 1, maxHTMLLength)
-	f.CheckLength(path+".en", body.En, 0, maxHTMLLength)
+	f.checkLocalizedText(path, *body, maxHTMLLength)
 
 	var usage FileUsage
 	usage.addHTMLImages(path, *body)

@@ -20,14 +20,14 @@ type LiveView struct {
 
 // Normalize implements Record.
 func (v *LiveView) Normalize() FieldErrors {
-	errs := FieldErrors{}
-	errs.normalizeRequiredText("title", &v.Title, maxNameLength)
-	checkOption(errs, "kind", v.Kind, "hls", "jpeg_refresh")
-	errs.normalizeURL("stream_url", &v.StreamURL, isHTTPSOrLoopback)
+	failures := FieldErrors{}
+	failures.normalizeRequiredText("title", &v.Title, maxNameLength)
+	checkOption(failures, "kind", v.Kind, "hls", "jpeg_refresh")
+	failures.normalizeURL("stream_url", &v.StreamURL, isHTTPSOrLoopback)
 	v.RefreshSeconds = cmp.Or(v.RefreshSeconds, new(defaultRefreshSeconds))
-	errs.checkRange("refresh_s", *v.RefreshSeconds, minRefreshSeconds, maxRefreshSeconds)
-	errs.checkSort(v.Sort)
-	return errs
+	failures.checkRange("refresh_s", *v.RefreshSeconds, minRefreshSeconds, maxRefreshSeconds)
+	failures.checkSort(v.Sort)
+	return failures
 }
 
 // SearchTexts implements Record.

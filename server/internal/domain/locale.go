@@ -54,3 +54,11 @@ func (t LocalizedText) Resolve(locale Locale) string {
 func (t LocalizedText) Normalize() LocalizedText {
 	return LocalizedText{Sr: NormalizeText(t.Sr), En: NormalizeText(t.En)}
 }
+
+// ResolveOptionalText returns nil for absent text.
+func ResolveOptionalText(text *LocalizedText, locale Locale) *string {
+	if text == nil {
+		return nil
+	}
+	return new(text.Resolve(locale))
+}

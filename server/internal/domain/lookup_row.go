@@ -71,8 +71,9 @@ func (s LookupService) BuildKeyHash(answers Answers) ([]byte, error) {
 	if s.Status == ServicePaused {
 		return nil, NewError(CodeServicePaused, nil)
 	}
-	normalized, answerFailures := ValidateAnswers(s.Config.Fields, answers)
-	failures := FieldErrors{}
-	failures.Merge("answers", answerFailures)
-	return HashLookupKey(s.Config.Fields, normalized), failures.Err()
+	normalized, err := NormalizeAnswers(s.Config.Fields, answers)
+	if err != nil {
+		return nil, err
+	}
+	return HashLookupKey(s.Config.Fields, normalized), nil
 }

@@ -1,8 +1,5 @@
 package domain
 
-// CodeContactChannelRequired refuses a media contact that has neither a phone nor an email.
-const CodeContactChannelRequired Code = "contact_channel_required"
-
 // MediaContact is a person or office that answers journalists.
 type MediaContact struct {
 	RecordMetadata
@@ -15,22 +12,22 @@ type MediaContact struct {
 
 // Normalize implements Record.
 func (c *MediaContact) Normalize() FieldErrors {
-	errs := FieldErrors{}
-	errs.normalizeRequiredText("role", &c.Role, maxNameLength)
-	errs.normalizeRequiredText("person_title", &c.PersonTitle, maxNameLength)
-	errs.checkSort(c.Sort)
+	failures := FieldErrors{}
+	failures.normalizeRequiredText("role", &c.Role, maxNameLength)
+	failures.normalizeRequiredText("person_title", &c.PersonTitle, maxNameLength)
+	failures.checkSort(c.Sort)
 
 	c.Phone, c.Email = NormalizeText(c.Phone), NormalizeText(c.Email)
 	if c.Phone == "" && c.Email == "" {
-		errs.Add("phone", CodeContactChannelRequired, nil)
+		failures.Add("phone", CodeContactRequired, nil)
 	}
 	if c.Phone != "" && !IsValidPhone(c.Phone) {
-		errs.Add("phone", CodeInvalidPhone, nil)
+		failures.Add("phone", CodeInvalidPhone, nil)
 	}
 	if c.Email != "" && !IsValidEmail(c.Email) {
-		errs.Add("email", CodeInvalidEmail, nil)
+		failures.Add("email", CodeInvalidEmail, nil)
 	}
-	return errs
+	return failures
 }
 
 // SearchTexts implements Record.

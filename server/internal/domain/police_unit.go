@@ -1,7 +1,5 @@
 package domain
 
-import "math"
-
 // CodeInvalidParent refuses a parent_id that names no directorate.
 const CodeInvalidParent Code = "invalid_parent"
 
@@ -34,32 +32,22 @@ type PoliceUnit struct {
 
 // Normalize implements Record.
 func (u *PoliceUnit) Normalize() FieldErrors {
-	errs := FieldErrors{}
-	checkOption(errs, "type", u.Type, UnitTypes...)
-	errs.normalizeRequiredText("name", &u.Name, maxNameLength)
-	errs.normalizeRequiredText("address", &u.Address, maxSentenceLength)
-	u.Hours = errs.normalizeOptionalText("hours", u.Hours, maxSentenceLength)
-	errs.checkCoordinate("lat", u.Lat, 90)
-	errs.checkCoordinate("lon", u.Lon, 180)
+	failures := FieldErrors{}
+	checkOption(failures, "type", u.Type, UnitTypes...)
+	failures.normalizeRequiredText("name", &u.Name, maxNameLength)
+	failures.normalizeRequiredText("address", &u.Address, maxSentenceLength)
+	u.Hours = failures.normalizeOptionalText("hours", u.Hours, maxSentenceLength)
+	failures.checkCoordinates(u.Lat, u.Lon)
 
 	if u.Phone = NormalizeText(u.Phone); u.Phone == "" {
-		errs.Add("phone", CodeRequired, nil)
+		failures.Add("phone", CodeRequired, nil)
 	} else if !IsValidPhone(u.Phone) {
-		errs.Add("phone", CodeInvalidPhone, nil)
+		failures.Add("phone", CodeInvalidPhone, nil)
 	}
 	if u.ParentID = normalizeOptionalString(u.ParentID); u.ParentID != nil && u.Type == UnitDirectorate {
-		errs.Add("parent_id", CodeNotAllowed, nil)
+		failures.Add("parent_id", CodeNotAllowed, nil)
 	}
-	return errs
-}
-
-func (f FieldErrors) checkCoordinate(path string, degrees *float64, maxDegrees float64) {
-	switch {
-	case degrees == nil:
-		f.Add(path, CodeRequired, nil)
-	case math.Abs(*degrees) > maxDegrees:
-		f.Add(path, CodeOutOfRange, Params{"min": -maxDegrees, "max": maxDegrees})
-	}
+	return failures
 }
 
 // SearchTexts implements Record.
@@ -89,6 +77,6 @@ func (u *PoliceUnit) Resolve(locale Locale) PublicPoliceUnit {
 		Lon:      *u.Lon,
 		Phone:    u.Phone,
 		ParentID: u.ParentID,
-		Hours:    resolveOptionalText(u.Hours, locale),
+		Hours:    ResolveOptionalText(u.Hours, locale),
 	}
 }

@@ -45,23 +45,23 @@ func (m *RecordMetadata) FileUsage() FileUsage { return FileUsage{} }
 
 // ValidateRecord normalizes record in place and returns the failures of its id and properties.
 func ValidateRecord(record Record) error {
-	errs := record.Normalize()
+	failures := record.Normalize()
 	if !recordIDPattern.MatchString(record.Metadata().ID) {
-		errs.Add("id", CodeInvalidID, nil)
+		failures.Add("id", CodeInvalidID, nil)
 	}
-	return errs.Err()
+	return failures.Err()
 }
 
 // ValidateReplacement is ValidateRecord for a record that is to overwrite the one with the given id.
 func ValidateReplacement(record Record, id string) error {
 	metadata := record.Metadata()
 	metadata.ID = cmp.Or(metadata.ID, id)
-	errs := record.Normalize()
+	failures := record.Normalize()
 	if metadata.ID != id {
-		errs.Add("id", CodeImmutable, nil)
+		failures.Add("id", CodeImmutable, nil)
 	}
 	if metadata.Revision == 0 {
-		errs.Add("revision", CodeRequired, nil)
+		failures.Add("revision", CodeRequired, nil)
 	}
-	return errs.Err()
+	return failures.Err()
 }

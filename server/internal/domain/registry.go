@@ -91,7 +91,7 @@ func (s *Service) resolve(config serviceConfig, locale Locale) PublicService {
 		GroupID:       s.GroupID,
 		Kind:          s.Kind,
 		Title:         s.Title.Resolve(locale),
-		Description:   resolveOptionalText(s.Description, locale),
+		Description:   ResolveOptionalText(s.Description, locale),
 		Icon:          s.Icon,
 		Color:         s.Color,
 		Layout:        s.Layout,
@@ -102,7 +102,7 @@ func (s *Service) resolve(config serviceConfig, locale Locale) PublicService {
 		Config:        config.resolve(locale),
 	}
 	if s.Status == ServicePaused {
-		public.StatusMessage = resolveOptionalText(s.StatusMessage, locale)
+		public.StatusMessage = ResolveOptionalText(s.StatusMessage, locale)
 	}
 	return public
 }

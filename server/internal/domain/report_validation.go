@@ -1,9 +1,6 @@
 package domain
 
-import (
-	"slices"
-	"time"
-)
+import "time"
 
 // MaxReportPhotoCount is the number of photos that a crime report may have.
 const MaxReportPhotoCount = 3
@@ -40,10 +37,10 @@ var reportRulesByKind = map[ReportKind]reportRules{
 // of a report that is no service form.
 func (s ReportSubmission) Normalize() ReportSubmission {
 	s.Text = NormalizeText(s.Text)
-	s.PlaceText = normalizeReportValue(s.PlaceText)
-	s.LinkedNoticeID = normalizeReportValue(s.LinkedNoticeID)
-	s.UnitID = normalizeReportValue(s.UnitID)
-	s.ServiceID = normalizeReportValue(s.ServiceID)
+	s.PlaceText = normalizeOptionalString(s.PlaceText)
+	s.LinkedNoticeID = normalizeOptionalString(s.LinkedNoticeID)
+	s.UnitID = normalizeOptionalString(s.UnitID)
+	s.ServiceID = normalizeOptionalString(s.ServiceID)
 	s.Contact = normalizeContact(s.Contact)
 	if s.Kind != ReportService {
 		s.ServiceID, s.ServiceVersion, s.Answers = nil, nil, nil
@@ -59,11 +56,8 @@ func (s ReportSubmission) Validate(photoCount int) error {
 	}
 	failures := FieldErrors{}
 	failures.CheckLength("text", s.Text, rules.minTextLength, rules.maxTextLength)
-	switch {
-	case s.Subkind == "" && len(rules.subkinds) > 0:
-		failures.Add("subkind", CodeRequired, nil)
-	case s.Subkind != "" && !slices.Contains(rules.subkinds, s.Subkind):
-		failures.Add("subkind", CodeInvalidOption, nil)
+	if s.Subkind != "" || len(rules.subkinds) > 0 {
+		checkOption(failures, "subkind", s.Subkind, rules.subkinds...)
 	}
 	switch {
 	case photoCount > 0 && !rules.allowsPhotos:
@@ -77,22 +71,16 @@ func (s ReportSubmission) Validate(photoCount int) error {
 	if s.Kind == ReportService && s.ServiceVersion == nil {
 		failures.Add("service_version", CodeRequired, nil)
 	}
-	checkReportValueLength(failures, "place_text", s.PlaceText, maxPlaceLength)
-	checkReportValueLength(failures, "linked_notice_id", s.LinkedNoticeID, maxLinkedIDLength)
-	checkReportValueLength(failures, "unit_id", s.UnitID, maxLinkedIDLength)
-	checkReportCoordinate(failures, "lat", s.Lat, s.Lon, 90)
-	checkReportCoordinate(failures, "lon", s.Lon, s.Lat, 180)
+	checkOptionalLength(failures, "place_text", s.PlaceText, maxPlaceLength)
+	checkOptionalLength(failures, "linked_notice_id", s.LinkedNoticeID, maxLinkedIDLength)
+	checkOptionalLength(failures, "unit_id", s.UnitID, maxLinkedIDLength)
+	if s.Lat != nil || s.Lon != nil {
+		failures.checkCoordinates(s.Lat, s.Lon)
+	}
 	checkReportTime(failures, "event_at", s.EventAt)
 	checkReportTime(failures, "created_at", s.CreatedAt)
 	failures.Merge("contact", validateContact(s.Contact, s.Subkind == SubkindComplaint))
 	return failures.Err()
-}
-
-func normalizeReportValue(value *string) *string {
-	if value == nil || NormalizeText(*value) == "" {
-		return nil
-	}
-	return new(NormalizeText(*value))
 }
 
 func normalizeContact(contact *Contact) *Contact {
@@ -100,9 +88,9 @@ func normalizeContact(contact *Contact) *Contact {
 		return nil
 	}
 	normalized := Contact{
-		Name:  normalizeReportValue(contact.Name),
-		Phone: normalizeReportValue(contact.Phone),
-		Email: normalizeReportValue(contact.Email),
+		Name:  normalizeOptionalString(contact.Name),
+		Phone: normalizeOptionalString(contact.Phone),
+		Email: normalizeOptionalString(contact.Email),
 	}
 	if normalized == (Contact{}) {
 		return nil
@@ -115,7 +103,7 @@ func validateContact(contact *Contact, isRequired bool) FieldErrors {
 		contact = &Contact{}
 	}
 	failures := FieldErrors{}
-	checkReportValueLength(failures, "name", contact.Name, maxContactNameLength)
+	checkOptionalLength(failures, "name", contact.Name, maxContactNameLength)
 	if contact.Phone != nil && !IsValidPhone(*contact.Phone) {
 		failures.Add("phone", CodeInvalidPhone, nil)
 	}
@@ -131,18 +119,9 @@ func validateContact(contact *Contact, isRequired bool) FieldErrors {
 	return failures
 }
 
-func checkReportValueLength(failures FieldErrors, path string, value *string, maxLength int) {
+func checkOptionalLength(failures FieldErrors, path string, value *string, maxLength int) {
 	if value != nil {
 		failures.CheckLength(path, *value, 0, maxLength)
-	}
-}
-
-func checkReportCoordinate(failures FieldErrors, path string, value, otherValue *float64, maxDegrees float64) {
-	switch {
-	case value == nil && otherValue != nil:
-		failures.Add(path, CodeRequired, nil)
-	case value != nil && (*value < -maxDegrees || *value > maxDegrees):
-		failures.Add(path, CodeOutOfRange, Params{"min": -maxDegrees, "max": maxDegrees})
 	}
 }
 

@@ -44,39 +44,39 @@ type Service struct {
 
 // Normalize implements Record.
 func (s *Service) Normalize() FieldErrors {
-	errs := FieldErrors{}
+	failures := FieldErrors{}
 	if s.ID == DatasetInvalidDocuments || s.ID == DatasetViolations {
-		errs.Add("id", CodeReservedID, nil)
+		failures.Add("id", CodeReservedID, nil)
 	}
-	errs.checkFormat("group_id", s.GroupID, recordIDPattern)
-	errs.normalizeRequiredText("title", &s.Title, maxNameLength)
-	s.Description = errs.normalizeOptionalText("description", s.Description, maxSentenceLength)
-	s.StatusMessage = errs.normalizeOptionalText("status_message", s.StatusMessage, maxSentenceLength)
+	failures.checkFormat("group_id", s.GroupID, recordIDPattern)
+	failures.normalizeRequiredText("title", &s.Title, maxNameLength)
+	s.Description = failures.normalizeOptionalText("description", s.Description, maxSentenceLength)
+	s.StatusMessage = failures.normalizeOptionalText("status_message", s.StatusMessage, maxSentenceLength)
 	s.Layout = cmp.Or(s.Layout, "row")
-	checkOption(errs, "layout", s.Layout, "tile", "card", "row")
+	checkOption(failures, "layout", s.Layout, "tile", "card", "row")
 	s.Status = cmp.Or(s.Status, ServiceActive)
-	checkOption(errs, "status", s.Status, ServiceActive, ServicePaused, ServiceHidden)
-	errs.checkSort(s.Sort)
+	checkOption(failures, "status", s.Status, ServiceActive, ServicePaused, ServiceHidden)
+	failures.checkSort(s.Sort)
 	if s.MinAppVersion = normalizeOptionalString(s.MinAppVersion); s.MinAppVersion != nil {
-		errs.checkFormat("min_app_version", *s.MinAppVersion, appVersionPattern)
+		failures.checkFormat("min_app_version", *s.MinAppVersion, appVersionPattern)
 	}
 
-	checkOption(errs, "kind", s.Kind, ServiceKinds...)
+	checkOption(failures, "kind", s.Kind, ServiceKinds...)
 	if definition, isKnown := serviceKindDefinitions[s.Kind]; isKnown {
-		errs.normalizeAppearance(&s.Icon, &s.Color, definition.defaultIcon)
-		s.normalizeConfig(errs, definition.newConfig())
+		failures.normalizeAppearance(&s.Icon, &s.Color, definition.defaultIcon)
+		s.normalizeConfig(failures, definition.newConfig())
 	}
-	return errs
+	return failures
 }
 
-func (s *Service) normalizeConfig(errs FieldErrors, config serviceConfig) {
-	if !errs.decodeStrictJSON("config", s.Config, config) {
+func (s *Service) normalizeConfig(failures FieldErrors, config serviceConfig) {
+	if !failures.decodeStrictJSON("config", s.Config, config) {
 		return
 	}
-	errs.Merge("config", config.normalize())
+	failures.Merge("config", config.normalize())
 	var err error
 	if s.Config, err = json.Marshal(config); err != nil {
-		errs.Add("config", CodeInvalidFormat, nil)
+		failures.Add("config", CodeInvalidFormat, nil)
 	}
 }
 

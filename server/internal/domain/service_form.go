@@ -9,15 +9,6 @@ type FormConfig struct {
 	IntroText *LocalizedText `json:"intro_text,omitempty"`
 }
 
-// FormVersion is the immutable definition that a report's answers were written against.
-type FormVersion struct {
-	ServiceID string
-	Version   int
-	// Title is the service's current title.
-	Title  LocalizedText
-	Config FormConfig
-}
-
 type publicFormConfig struct {
 	Fields    []PublicField `json:"fields"`
 	IntroText *string       `json:"intro_text,omitempty"`
@@ -25,11 +16,11 @@ type publicFormConfig struct {
 
 func (c *FormConfig) normalize() FieldErrors {
 	c.Fields = NormalizeFields(c.Fields)
-	errs := ValidateFields(c.Fields)
-	c.IntroText = errs.normalizeOptionalText("intro_text", c.IntroText, maxParagraphLength)
-	return errs
+	failures := ValidateFields(c.Fields)
+	c.IntroText = failures.normalizeOptionalText("intro_text", c.IntroText, maxParagraphLength)
+	return failures
 }
 
 func (c *FormConfig) resolve(locale Locale) any {
-	return publicFormConfig{Fields: ResolveFields(c.Fields, locale), IntroText: resolveOptionalText(c.IntroText, locale)}
+	return publicFormConfig{Fields: ResolveFields(c.Fields, locale), IntroText: ResolveOptionalText(c.IntroText, locale)}
 }

@@ -9,10 +9,10 @@ type ServiceGroup struct {
 
 // Normalize implements Record.
 func (g *ServiceGroup) Normalize() FieldErrors {
-	errs := FieldErrors{}
-	errs.normalizeRequiredText("title", &g.Title, maxNameLength)
-	errs.checkSort(g.Sort)
-	return errs
+	failures := FieldErrors{}
+	failures.normalizeRequiredText("title", &g.Title, maxNameLength)
+	failures.checkSort(g.Sort)
+	return failures
 }
 
 // SearchTexts implements Record.

@@ -8,9 +8,9 @@ type linkConfig struct {
 }
 
 func (c *linkConfig) normalize() FieldErrors {
-	errs := FieldErrors{}
-	errs.normalizeURL("url", &c.URL, isHTTPS)
-	return errs
+	failures := FieldErrors{}
+	failures.normalizeURL("url", &c.URL, isHTTPS)
+	return failures
 }
 
 func (c *linkConfig) resolve(Locale) any { return c }

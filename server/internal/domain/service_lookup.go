@@ -31,11 +31,10 @@ type LookupConfig struct {
 
 // LookupService is a Service of ServiceKindLookup, with its config decoded.
 type LookupService struct {
-	ID            string
-	Title         LocalizedText
-	Status        ServiceStatus
-	StatusMessage *LocalizedText
-	Config        LookupConfig
+	ID     string
+	Title  LocalizedText
+	Status ServiceStatus
+	Config LookupConfig
 }
 
 type publicResultField struct {
@@ -51,46 +50,46 @@ type publicLookupConfig struct {
 
 func (c *LookupConfig) normalize() FieldErrors {
 	c.Fields = NormalizeFields(c.Fields)
-	errs := ValidateFields(c.Fields)
+	failures := ValidateFields(c.Fields)
 	if len(c.Fields) <= MaxFieldCount {
-		c.normalizeKey(errs)
+		c.normalizeKey(failures)
 	}
 	if len(c.ResultFields) == 0 {
-		errs.Add("result_fields", CodeRequired, nil)
+		failures.Add("result_fields", CodeRequired, nil)
 	}
-	if errs.checkItemCount("result_fields", len(c.ResultFields), MaxFieldCount) {
-		c.normalizeResultFields(errs)
+	if failures.checkItemCount("result_fields", len(c.ResultFields), MaxFieldCount) {
+		c.normalizeResultFields(failures)
 	}
-	c.NotFoundText = errs.normalizeOptionalText("not_found_text", c.NotFoundText, maxSentenceLength)
-	return errs
+	c.NotFoundText = failures.normalizeOptionalText("not_found_text", c.NotFoundText, maxSentenceLength)
+	return failures
 }
 
-func (c *LookupConfig) normalizeKey(errs FieldErrors) {
+func (c *LookupConfig) normalizeKey(failures FieldErrors) {
 	for index, field := range c.Fields {
 		c.Fields[index].Required = true
 		if field.VisibleWhen != nil {
-			errs.Add(fmt.Sprintf("fields.%d.visible_when", index), CodeNotAllowed, nil)
+			failures.Add(fmt.Sprintf("fields.%d.visible_when", index), CodeNotAllowed, nil)
 		}
 		// A required switch has only one valid value, so it would let anyone read the row.
 		if field.Type == FieldSwitch {
-			errs.Add(fmt.Sprintf("fields.%d.type", index), CodeInvalidLookupKey, nil)
+			failures.Add(fmt.Sprintf("fields.%d.type", index), CodeInvalidLookupKey, nil)
 		}
 	}
 }
 
-func (c *LookupConfig) normalizeResultFields(errs FieldErrors) {
+func (c *LookupConfig) normalizeResultFields(failures FieldErrors) {
 	seenNames := map[string]bool{}
 	for index := range c.ResultFields {
 		field, path := &c.ResultFields[index], fmt.Sprintf("result_fields.%d", index)
 		field.Name = NormalizeText(field.Name)
 		if !IsValidFieldName(field.Name) {
-			errs.Add(path+".name", CodeInvalidFieldName, nil)
+			failures.Add(path+".name", CodeInvalidFieldName, nil)
 		}
 		if seenNames[field.Name] {
-			errs.Add(path+".name", CodeAlreadyExists, nil)
+			failures.Add(path+".name", CodeAlreadyExists, nil)
 		}
 		seenNames[field.Name] = true
-		errs.normalizeRequiredText(path+".label", &field.Label, maxFieldLabelLength)
+		failures.normalizeRequiredText(path+".label", &field.Label, maxFieldLabelLength)
 	}
 }
 
@@ -98,7 +97,7 @@ func (c *LookupConfig) resolve(locale Locale) any {
 	public := publicLookupConfig{
 		Fields:       ResolveFields(c.Fields, locale),
 		ResultFields: make([]publicResultField, len(c.ResultFields)),
-		NotFoundText: resolveOptionalText(c.NotFoundText, locale),
+		NotFoundText: ResolveOptionalText(c.NotFoundText, locale),
 	}
 	for index, field := range c.ResultFields {
 		public.ResultFields[index] = publicResultField{Name: field.Name, Label: field.Label.Resolve(locale)}

@@ -12,9 +12,9 @@ type publicPageConfig struct {
 }
 
 func (c *pageConfig) normalize() FieldErrors {
-	errs := FieldErrors{}
-	errs.normalizeRequiredHTML("body_html", &c.BodyHTML)
-	return errs
+	failures := FieldErrors{}
+	failures.normalizeRequiredHTML("body_html", &c.BodyHTML)
+	return failures
 }
 
 func (c *pageConfig) resolve(locale Locale) any {

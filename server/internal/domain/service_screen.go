@@ -32,17 +32,17 @@ type screenConfig struct {
 }
 
 func (c *screenConfig) normalize() FieldErrors {
-	errs := FieldErrors{}
-	checkOption(errs, "screen", c.Screen, slices.Collect(maps.Keys(screenParameters))...)
+	failures := FieldErrors{}
+	checkOption(failures, "screen", c.Screen, slices.Collect(maps.Keys(screenParameters))...)
 	maps.DeleteFunc(c.Params, func(_, value string) bool { return value == "" })
 	for name, value := range c.Params {
 		if options, isKnown := screenParameters[c.Screen][name]; isKnown {
-			checkOption(errs, "params."+name, value, options...)
+			checkOption(failures, "params."+name, value, options...)
 		} else {
-			errs.addSchemaError("params."+name, CodeUnknownProperty)
+			failures.addSchemaError("params."+name, CodeUnknownProperty)
 		}
 	}
-	return errs
+	return failures
 }
 
 func (c *screenConfig) resolve(Locale) any { return c }

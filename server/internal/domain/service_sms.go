@@ -34,32 +34,32 @@ type publicSMSConfig struct {
 }
 
 func (c *smsConfig) normalize() FieldErrors {
-	errs := FieldErrors{}
+	failures := FieldErrors{}
 	c.Keyword, c.ShortNumber = NormalizeText(c.Keyword), NormalizeText(c.ShortNumber)
-	errs.CheckLength("keyword", c.Keyword, 1, maxSMSKeywordLength)
-	errs.checkFormat("keyword", c.Keyword, smsKeywordPattern)
-	errs.checkFormat("short_number", c.ShortNumber, smsNumberPattern)
-	c.ParamHint = errs.normalizeOptionalText("param_hint", c.ParamHint, maxSentenceLength)
-	c.NoteText = errs.normalizeOptionalText("note_text", c.NoteText, maxSentenceLength)
+	failures.CheckLength("keyword", c.Keyword, 1, maxSMSKeywordLength)
+	failures.checkFormat("keyword", c.Keyword, smsKeywordPattern)
+	failures.checkFormat("short_number", c.ShortNumber, smsNumberPattern)
+	c.ParamHint = failures.normalizeOptionalText("param_hint", c.ParamHint, maxSentenceLength)
+	c.NoteText = failures.normalizeOptionalText("note_text", c.NoteText, maxSentenceLength)
 
 	if c.ParamRegex = normalizeOptionalString(c.ParamRegex); c.ParamRegex != nil {
 		if failure := ValidatePattern(*c.ParamRegex, maxSMSParameterLength); failure != nil {
-			errs["param_regex"] = failure
+			failures["param_regex"] = failure
 		}
 		if c.ParamHint == nil {
-			errs.Add("param_hint.sr", CodeRequired, nil)
+			failures.Add("param_hint.sr", CodeRequired, nil)
 		}
 	}
-	return errs
+	return failures
 }
 
 func (c *smsConfig) resolve(locale Locale) any {
 	return publicSMSConfig{
 		Keyword:     c.Keyword,
 		ShortNumber: c.ShortNumber,
-		ParamHint:   resolveOptionalText(c.ParamHint, locale),
+		ParamHint:   ResolveOptionalText(c.ParamHint, locale),
 		ParamRegex:  c.ParamRegex,
-		NoteText:    resolveOptionalText(c.NoteText, locale),
+		NoteText:    ResolveOptionalText(c.NoteText, locale),
 	}
 }
 

@@ -25,3 +25,11 @@ func CountCharacters(text string) int {
 func isWhiteSpace(character rune) bool {
 	return character == '\uFEFF' || (character != '\u0085' && unicode.IsSpace(character))
 }
+
+// normalizeOptionalString returns nil for blank text.
+func normalizeOptionalString(text *string) *string {
+	if text == nil || NormalizeText(*text) == "" {
+		return nil
+	}
+	return new(NormalizeText(*text))
+}

@@ -35,25 +35,25 @@ type WantedNotice struct {
 
 // Normalize implements Record.
 func (n *WantedNotice) Normalize() FieldErrors {
-	errs := FieldErrors{}
-	checkOption(errs, "kind", n.Kind, NoticeKinds...)
-	checkOption(errs, "status", n.Status, NoticeActive, NoticeResolved)
-	errs.normalizeRequiredText("full_name", &n.FullName, maxNameLength)
-	errs.normalizeRequiredText("description", &n.Description, maxParagraphLength)
-	n.LastSeenText = errs.normalizeOptionalText("last_seen_text", n.LastSeenText, maxParagraphLength)
+	failures := FieldErrors{}
+	checkOption(failures, "kind", n.Kind, NoticeKinds...)
+	checkOption(failures, "status", n.Status, NoticeActive, NoticeResolved)
+	failures.normalizeRequiredText("full_name", &n.FullName, maxNameLength)
+	failures.normalizeRequiredText("description", &n.Description, maxParagraphLength)
+	n.LastSeenText = failures.normalizeOptionalText("last_seen_text", n.LastSeenText, maxParagraphLength)
 	if n.PhotoURL = normalizeOptionalString(n.PhotoURL); n.PhotoURL != nil {
-		errs.checkImageURL("photo_url", *n.PhotoURL)
+		failures.checkImageURL("photo_url", *n.PhotoURL)
 	}
 
 	switch issuedAt, err := time.Parse(time.DateOnly, n.IssuedAt); {
 	case n.IssuedAt == "":
-		errs.Add("issued_at", CodeRequired, nil)
+		failures.Add("issued_at", CodeRequired, nil)
 	case err != nil || issuedAt.Year() < minNoticeYear:
-		errs.Add("issued_at", CodeInvalidDate, nil)
+		failures.Add("issued_at", CodeInvalidDate, nil)
 	case n.BirthYear != nil:
-		errs.checkRange("birth_year", *n.BirthYear, minNoticeYear, issuedAt.Year())
+		failures.checkRange("birth_year", *n.BirthYear, minNoticeYear, issuedAt.Year())
 	}
-	return errs
+	return failures
 }
 
 // SearchTexts implements Record.
@@ -96,7 +96,7 @@ func (n *WantedNotice) Resolve(locale Locale) PublicWantedNotice {
 		BirthYear:    n.BirthYear,
 		PhotoURL:     n.PhotoURL,
 		Description:  n.Description.Resolve(locale),
-		LastSeenText: resolveOptionalText(n.LastSeenText, locale),
+		LastSeenText: ResolveOptionalText(n.LastSeenText, locale),
 		IssuedAt:     n.IssuedAt,
 		Status:       n.Status,
 	}

@@ -42,7 +42,7 @@ type ImageInfo struct {
 
 // InspectImage checks the format and pixel count from the header alone, and rewinds source.
 func InspectImage(source io.ReadSeeker) (ImageInfo, error) {
-	header, err := readHeader(source, sniffByteCount)
+	header, err := readPrefix(source, sniffByteCount)
 	if err != nil {
 		return ImageInfo{}, err
 	}
@@ -81,7 +81,7 @@ func (s *Store) ReencodeImage(ctx context.Context, source io.ReadSeeker, maxEdge
 	}
 	defer s.decodedPixels.Release(weight)
 
-	file, err := readHeader(source, domain.MaxImageBytes)
+	file, err := readPrefix(source, domain.MaxImageBytes)
 	if err != nil {
 		return nil, err
 	}
@@ -100,14 +100,14 @@ func (s *Store) ReencodeImage(ctx context.Context, source io.ReadSeeker, maxEdge
 	return encoded.Bytes(), nil
 }
 
-// readHeader returns the first maxBytes of source, and rewinds it.
-func readHeader(source io.ReadSeeker, maxBytes int64) ([]byte, error) {
+// readPrefix returns the first maxBytes of source, and rewinds it.
+func readPrefix(source io.ReadSeeker, maxBytes int64) ([]byte, error) {
 	if _, err := source.Seek(0, io.SeekStart); err != nil {
 		return nil, err
 	}
-	header, readErr := io.ReadAll(io.LimitReader(source, maxBytes))
+	prefix, readErr := io.ReadAll(io.LimitReader(source, maxBytes))
 	_, seekErr := source.Seek(0, io.SeekStart)
-	return header, errors.Join(readErr, seekErr)
+	return prefix, errors.Join(readErr, seekErr)
 }
 
 // scaleDown returns source on a white background, at most maxEdge pixels wide and high. It at

@@ -11,7 +11,7 @@ import (
 	"pozornik/server/internal/domain"
 )
 
-const selectLookupServices = "SELECT id, title, status, status_message, config FROM services WHERE kind = 'lookup'"
+const selectLookupServices = "SELECT id, title, status, config FROM services WHERE kind = 'lookup'"
 
 // GetLookupService returns a lookup of any status, or domain.ErrNotFound.
 func (s *Store) GetLookupService(ctx context.Context, id string) (domain.LookupService, error) {

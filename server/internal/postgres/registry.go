@@ -52,14 +52,12 @@ func (s *Store) InsertDefaultRegistry(ctx context.Context, now time.Time) error 
 
 // GetFormVersion returns a past or current definition of a form, whatever the
 // service's status, or domain.ErrNotFound.
-func (s *Store) GetFormVersion(ctx context.Context, serviceID string, version int) (domain.FormVersion, error) {
-	form := domain.FormVersion{ServiceID: serviceID, Version: version}
-	err := s.db.QueryRow(ctx, `
-		SELECT services.title, form_versions.config
-		FROM form_versions JOIN services ON services.id = form_versions.service_id
-		WHERE service_id = $1 AND form_versions.version = $2::bigint`, serviceID, version).Scan(&form.Title, &form.Config)
+func (s *Store) GetFormVersion(ctx context.Context, serviceID string, version int) (domain.FormConfig, error) {
+	var form domain.FormConfig
+	// As a bigint, a version that the column cannot hold is not found instead of an error.
+	err := s.db.QueryRow(ctx, `SELECT config FROM form_versions WHERE service_id = $1 AND version = $2::bigint`, serviceID, version).Scan(&form)
 	if err != nil {
-		return domain.FormVersion{}, fmt.Errorf("select version %d of form %q: %w", version, serviceID, mapNotFound(err))
+		return domain.FormConfig{}, fmt.Errorf("select version %d of form %q: %w", version, serviceID, mapNotFound(err))
 	}
 	return form, nil
 }

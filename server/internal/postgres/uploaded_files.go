@@ -72,11 +72,11 @@ func (s *Store) replaceFileReferences(ctx context.Context, table, id string, usa
 		return fmt.Errorf("insert file references of %q in %s: %w", id, table, err)
 	}
 
-	errs := domain.FieldErrors{}
+	failures := domain.FieldErrors{}
 	for _, reference := range usage.References {
 		if !slices.Contains(storedNames, reference.Name) {
-			errs.Add(reference.Path, domain.CodeUnknownFile, nil)
+			failures.Add(reference.Path, domain.CodeUnknownFile, nil)
 		}
 	}
-	return errs.Err()
+	return failures.Err()
 }

@@ -123,7 +123,7 @@ func (c *Cache) storeEntry(loaded *entry) {
 		delete(c.entries, loaded.key)
 		return
 	}
-	loaded.sizeBytes = entryOverheadBytes + len(loaded.key.Path) + len(loaded.key.Query) + loaded.response.sizeBytes()
+	loaded.sizeBytes = entryOverheadBytes + len(loaded.key.Path) + len(loaded.key.Query) + loaded.response.countBytes()
 	c.sizeBytes += loaded.sizeBytes
 	c.evictionQueue.PushBack(loaded)
 	c.evictEntries()

@@ -67,7 +67,7 @@ func newRepresentation(body []byte) representation {
 	return representation{body: body, contentLength: []string{strconv.Itoa(len(body))}}
 }
 
-func (r *Response) sizeBytes() int {
+func (r *Response) countBytes() int {
 	return cap(r.identity.body) + cap(r.gzipped.body)
 }
 

@@ -2,6 +2,7 @@ package domain
 
 import (
 	"cmp"
+	"math"
 	"net/netip"
 	"net/url"
 	"regexp"
@@ -16,6 +17,8 @@ const (
 	maxParagraphLength = 4000
 	maxURLLength       = 2000
 	maxSort            = 1_000_000
+	maxLatitude        = 90
+	maxLongitude       = 180
 	defaultColor       = "primary"
 )
 
@@ -24,9 +27,14 @@ var (
 	iconPattern = regexp.MustCompile(`^[a-z][a-z0-9-]{0,59}$`)
 )
 
-// normalizeRequiredText normalizes text in place. Serbian is required and English is optional.
+// normalizeRequiredText normalizes text in place.
 func (f FieldErrors) normalizeRequiredText(path string, text *LocalizedText, maxLength int) {
 	*text = text.Normalize()
+	f.checkLocalizedText(path, *text, maxLength)
+}
+
+// checkLocalizedText requires Serbian, and leaves English optional.
+func (f FieldErrors) checkLocalizedText(path string, text LocalizedText, maxLength int) {
 	f.CheckLength(path+".sr", text.Sr, 1, maxLength)
 	f.CheckLength(path+".en", text.En, 0, maxLength)
 }
@@ -59,6 +67,20 @@ func (f FieldErrors) checkFormat(path, value string, pattern *regexp.Regexp) {
 func (f FieldErrors) checkRange(path string, value, minValue, maxValue int) {
 	if value < minValue || value > maxValue {
 		f.Add(path, CodeOutOfRange, Params{"min": minValue, "max": maxValue})
+	}
+}
+
+func (f FieldErrors) checkCoordinates(lat, lon *float64) {
+	f.checkDegrees("lat", lat, maxLatitude)
+	f.checkDegrees("lon", lon, maxLongitude)
+}
+
+func (f FieldErrors) checkDegrees(path string, degrees *float64, maxDegrees float64) {
+	switch {
+	case degrees == nil:
+		f.Add(path, CodeRequired, nil)
+	case math.Abs(*degrees) > maxDegrees:
+		f.Add(path, CodeOutOfRange, Params{"min": -maxDegrees, "max": maxDegrees})
 	}
 }
 
@@ -98,27 +120,11 @@ func isHTTPSOrLoopback(address *url.URL) bool {
 	return isHTTPS(address) || (address.Scheme == "http" && isLoopback)
 }
 
-func checkOption[T ~string](errs FieldErrors, path string, value T, options ...T) {
+func checkOption[T ~string](failures FieldErrors, path string, value T, options ...T) {
 	switch {
 	case value == "":
-		errs.Add(path, CodeRequired, nil)
+		failures.Add(path, CodeRequired, nil)
 	case !slices.Contains(options, value):
-		errs.Add(path, CodeInvalidOption, nil)
+		failures.Add(path, CodeInvalidOption, nil)
 	}
-}
-
-// normalizeOptionalString returns nil for blank text.
-func normalizeOptionalString(text *string) *string {
-	if text == nil || NormalizeText(*text) == "" {
-		return nil
-	}
-	return new(NormalizeText(*text))
-}
-
-// resolveOptionalText returns nil for absent text.
-func resolveOptionalText(text *LocalizedText, locale Locale) *string {
-	if text == nil {
-		return nil
-	}
-	return new(text.Resolve(locale))
 }
