@@ -106,7 +106,7 @@ paths:
       operationId: createReport
       tags: [reports]
       summary: Send a report
-      description: 'The `report` part comes first. A known `local_id` gives 200 before any validation or quota, or 409 `report_conflict` when the `report` part differs. Only `crime` takes photos: JPEG or PNG, 10 MB and 50 megapixels each.'
+      description: 'The parts may come in any order. A known `local_id` gives 200 before any validation or quota, or 409 `report_conflict` when the `report` part differs. Only `crime` takes photos: JPEG or PNG, 10 MB and 50 megapixels each.'
       parameters:
         - { $ref: '#/components/parameters/InstallId' }
         - { $ref: '#/components/parameters/Script' }
@@ -158,7 +158,7 @@ paths:
       operationId: createReportMessage
       tags: [reports]
       summary: Reply to the police
-      description: Reopens a closed report. Rate-limited per report and per address.
+      description: Reopens a closed report. Rate-limited per report and per address. A known `id` with another text gives 409 `message_conflict`.
       security:
         - localId: []
       parameters:
@@ -1461,7 +1461,7 @@ paths:
       operationId: listStaffReports
       tags: [staff]
       summary: List the reports in the caller's inboxes, newest first
-      description: '`q` is a reference or words of the text.'
+      description: '`q` is a reference, its six digits, or the beginnings of words in the text, place and answers. `total` counts at most 100,000 reports from the start of the page, or 1,000 with `q`; later pages reach the rest.'
       x-roles: [triage, internal_affairs]
       security:
         - staffToken: []
@@ -1527,6 +1527,7 @@ paths:
       operationId: updateStaffReport
       tags: [staff]
       summary: Change the status, the assignment or the inbox
+      description: A body with none of the three properties gives 422 `empty_patch`.
       x-roles: [triage, internal_affairs]
       security:
         - staffToken: []
@@ -1550,6 +1551,7 @@ paths:
       operationId: createStaffMessage
       tags: [staff]
       summary: Write to the citizen
+      description: A known `id` stores nothing and gives the first reply again, or 409 `message_conflict` for another text or author.
       x-roles: [triage, internal_affairs]
       security:
         - staffToken: []
@@ -1573,6 +1575,7 @@ paths:
       operationId: createStaffNote
       tags: [staff]
       summary: Add an internal note
+      description: A known `id` stores nothing and gives the first reply again, or 409 `message_conflict` for another text or author.
       x-roles: [triage, internal_affairs]
       security:
         - staffToken: []
@@ -1714,7 +1717,7 @@ paths:
       operationId: listAuditEvents
       tags: [staff]
       summary: List audit events, newest first
-      description: Events about internal affairs reports are left out unless the caller also has that role.
+      description: Events about internal affairs reports are left out unless the caller also has that role. `total` counts at most 10,000 events from the start of the page; later pages reach the rest.
       x-roles: [admin]
       security:
         - staffToken: []
@@ -1770,7 +1773,7 @@ paths:
       operationId: importDataset
       tags: [staff]
       summary: Import a CSV file
-      description: 409 `too_many_removals` when `replace` would remove over 10% of the rows without `force`.
+      description: The body is the file itself; multipart gives 400 `raw_body_required`. 409 `too_many_removals` when `replace` would remove over 10% of the rows without `force`.
       x-roles: [admin]
       security:
         - staffToken: []
@@ -1811,6 +1814,7 @@ paths:
       operationId: replaceViolationPhoto
       tags: [staff]
       summary: Set a violation's photo
+      description: The body is the image itself; multipart gives 400 `raw_body_required`.
       x-roles: [admin]
       security:
         - staffToken: []
@@ -2868,8 +2872,8 @@ components:
             description: True assigns the report to the caller; false clears the assignment.,
           }
         inbox:
-          type: string
-          enum: [internal_affairs]
+          description: A move to `internal_affairs` is one way. The current inbox changes nothing.
+          allOf: [{ $ref: '#/components/schemas/Inbox' }]
     StaffTextInput:
       type: object
       required: [text]
