@@ -16,7 +16,7 @@ import (
 // FindViolation returns domain.ErrNotFound unless both the ref and the plate of query match.
 func (s *Store) FindViolation(ctx context.Context, query domain.ViolationQuery) (domain.Violation, error) {
 	var violation *domain.Violation
-	err := s.db.QueryRow(ctx, `
+	err := s.batcher.queryRow(ctx, `
 		SELECT to_json(violations)
 		FROM dataset_lists
 		LEFT JOIN violations ON ref = $2 AND normalized_plate = $3
@@ -35,7 +35,7 @@ func (s *Store) FindViolation(ctx context.Context, query domain.ViolationQuery) 
 // GetDocumentStatus checks a document against the invalid list of its type.
 func (s *Store) GetDocumentStatus(ctx context.Context, query domain.DocumentQuery) (domain.DocumentStatus, error) {
 	var status domain.DocumentStatus
-	err := s.db.QueryRow(ctx, `
+	err := s.batcher.queryRow(ctx, `
 		SELECT invalid_since, updated_at
 		FROM dataset_lists
 		LEFT JOIN invalid_documents ON doc_type = $2 AND doc_number = $3
@@ -51,7 +51,7 @@ func (s *Store) GetDocumentStatus(ctx context.Context, query domain.DocumentQuer
 // FindLookupRow returns the row of a lookup service that has keyHash, or domain.ErrNotFound.
 func (s *Store) FindLookupRow(ctx context.Context, serviceID string, keyHash []byte) (domain.LookupMatch, error) {
 	var match domain.LookupMatch
-	err := s.db.QueryRow(ctx, `
+	err := s.batcher.queryRow(ctx, `
 		SELECT result_values, updated_at
 		FROM dataset_lists
 		LEFT JOIN lookup_rows ON service_id = $1 AND key_hash = $2

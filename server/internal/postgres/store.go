@@ -38,6 +38,8 @@ type querier interface {
 type Store struct {
 	pool *pgxpool.Pool
 	db   querier
+	// batcher always reads from the pool, outside any transaction.
+	batcher *readBatcher
 }
 
 // Open connects to the database at databaseURL.
@@ -54,7 +56,7 @@ func Open(ctx context.Context, databaseURL string) (*Store, error) {
 		pool.Close()
 		return nil, fmt.Errorf("connect to DATABASE_URL: %w", err)
 	}
-	return &Store{pool: pool, db: pool}, nil
+	return &Store{pool: pool, db: pool, batcher: &readBatcher{pool: pool}}, nil
 }
 
 func parseDatabaseURL(databaseURL string) (*pgxpool.Config, error) {
@@ -82,7 +84,7 @@ func (s *Store) Close() {
 // Inside another transaction it uses a savepoint.
 func (s *Store) InTransaction(ctx context.Context, run func(tx *Store) error) error {
 	return pgx.BeginFunc(ctx, s.db, func(tx pgx.Tx) error {
-		return run(&Store{pool: s.pool, db: tx})
+		return run(&Store{pool: s.pool, db: tx, batcher: s.batcher})
 	})
 }
 
