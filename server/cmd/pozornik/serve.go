@@ -14,6 +14,7 @@ import (
 	"pozornik/server/internal/api"
 	"pozornik/server/internal/config"
 	"pozornik/server/internal/filestore"
+	"pozornik/server/internal/logging"
 	"pozornik/server/internal/postgres"
 )
 
@@ -52,7 +53,9 @@ func runServe(ctx context.Context, args []string, console console) error {
 		return err
 	}
 
-	logger := slog.New(slog.NewJSONHandler(console.stderr, nil))
+	logWriter := logging.NewBufferedWriter(console.stderr)
+	defer logWriter.Flush()
+	logger := slog.New(slog.NewJSONHandler(logWriter, nil))
 	server := api.NewServer(api.Dependencies{Config: cfg, Store: store, Files: files, Logger: logger, Now: time.Now})
 	jobs, err := buildJobs(cfg, store, server, logger)
 	if err != nil {
