@@ -15,8 +15,9 @@ const (
 	window = time.Hour
 	// slotDuration bounds a key's memory: requests of one slot share an entry.
 	slotDuration = time.Minute
-	// maxKeyCount bounds the number of keys; the least recently used key is evicted.
-	maxKeyCount = 100_000
+	// maxSlotCount bounds the slots of all keys together, and so a limiter's memory to 3 MB.
+	// Beyond it, the least recently used key is evicted.
+	maxSlotCount = 20_000
 )
 
 // slot counts requests until a whole window has passed since the last of them.
@@ -34,14 +35,17 @@ type Limiter struct {
 	epoch time.Time
 	seed  maphash.Seed
 
-	mutex sync.Mutex
-	slots *simplelru.LRU[uint64, []slot]
+	mutex     sync.Mutex
+	slots     *simplelru.LRU[uint64, []slot]
+	slotCount int
 }
 
 // New returns a Limiter that reads the time from now. limit must be positive.
 func New(limit int, now func() time.Time) *Limiter {
-	slots, _ := simplelru.NewLRU[uint64, []slot](maxKeyCount, nil) // Fails only for a size below 1.
-	return &Limiter{limit: limit, now: now, epoch: now(), seed: maphash.MakeSeed(), slots: slots}
+	l := &Limiter{limit: limit, now: now, epoch: now(), seed: maphash.MakeSeed()}
+	// NewLRU fails only for a size below 1.
+	l.slots, _ = simplelru.NewLRU(maxSlotCount, func(_ uint64, removed []slot) { l.slotCount -= len(removed) })
+	return l
 }
 
 // Claim names one unit of a key's quota.
@@ -104,8 +108,17 @@ func (l *Limiter) reserve(key string) (refund func(), err error) {
 	currentSlot := &slots[len(slots)-1]
 	currentSlot.requestCount++
 	currentSlot.expiresAt = elapsed + window
-	l.slots.Add(keyHash, slots)
+	l.storeSlots(keyHash, slots)
 	return func() { l.refund(keyHash, index) }, nil
+}
+
+func (l *Limiter) storeSlots(keyHash uint64, slots []slot) {
+	previousSlots, _ := l.slots.Peek(keyHash)
+	l.slotCount += len(slots) - len(previousSlots)
+	l.slots.Add(keyHash, slots)
+	for l.slotCount > maxSlotCount {
+		l.slots.RemoveOldest()
+	}
 }
 
 func (l *Limiter) refund(keyHash uint64, index int64) {
@@ -123,6 +136,6 @@ func (l *Limiter) refund(keyHash uint64, index int64) {
 	case len(slots) == 1:
 		l.slots.Remove(keyHash)
 	default:
-		l.slots.Add(keyHash, slices.Delete(slots, position, position+1))
+		l.storeSlots(keyHash, slices.Delete(slots, position, position+1))
 	}
 }

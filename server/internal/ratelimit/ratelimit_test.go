@@ -83,11 +83,25 @@ func TestReserve_NeverAdmitsMoreThanLimitInAnyHour(t *testing.T) {
 func TestLimiter_BoundsKeyCount(t *testing.T) {
 	limiter, _ := newLimiter(1)
 
-	for index := range maxKeyCount + 10 {
+	for index := range maxSlotCount + 10 {
 		require.NoError(t, reserveKey(limiter, strconv.Itoa(index)))
 	}
 
-	assert.Equal(t, maxKeyCount, limiter.slots.Len())
+	assert.Equal(t, maxSlotCount, limiter.slots.Len())
+}
+
+func TestLimiter_BoundsSlotCountOfAllKeys(t *testing.T) {
+	const slotsPerKey = 4
+	limiter, now := newLimiter(slotsPerKey)
+
+	for index := range maxSlotCount {
+		for minute := range slotsPerKey {
+			*now = time.Unix(int64(minute)*60, 0)
+			require.NoError(t, reserveKey(limiter, strconv.Itoa(index)))
+		}
+	}
+
+	assert.Equal(t, maxSlotCount/slotsPerKey, limiter.slots.Len())
 }
 
 func TestLimiter_BoundsSlotCountOfKey(t *testing.T) {
