@@ -9,6 +9,9 @@ import (
 	"pozornik/server/internal/domain"
 )
 
+// maxCountedAuditEvents caps a total from the start of the page, since the log only grows.
+const maxCountedAuditEvents = 10_000
+
 // WriteAudited runs write and records event in one transaction, so that neither is stored
 // without the other.
 func (s *Store) WriteAudited(ctx context.Context, event domain.AuditEvent, write func(tx *Store) error) error {
@@ -43,20 +46,26 @@ func (s *Store) RestrictAuditEvents(ctx context.Context, resource, resourceID st
 	return nil
 }
 
-// ListAuditRecords returns one page of the matching records, newest first, and their total.
+// ListAuditRecords returns one page of the matching records, newest first, and their capped total.
 func (s *Store) ListAuditRecords(ctx context.Context, filter domain.AuditFilter, page domain.Page) ([]domain.AuditRecord, int, error) {
 	const matchingEvents = `
 		FROM audit_events
-		WHERE ($1 = '' OR resource = $1) AND strpos(account_email, $2) > 0 AND ($3 OR NOT restricted)`
-	args := []any{filter.Resource, filter.AccountEmail, filter.IncludeRestricted}
+		WHERE ($1 = '' OR resource = $1) AND ($2 = '' OR strpos(account_email, $2) > 0) AND ($3 OR NOT restricted)`
+	args := []any{planOnEachCall, filter.Resource, filter.AccountEmail, filter.IncludeRestricted}
 
 	var total int
-	if err := s.db.QueryRow(ctx, `SELECT count(*)`+matchingEvents, args...).Scan(&total); err != nil {
+	err := s.db.QueryRow(ctx, `SELECT count(*) FROM (SELECT`+matchingEvents+` LIMIT $4) AS matches`,
+		append(args, page.Offset()+maxCountedAuditEvents)...).Scan(&total)
+	if err != nil {
 		return nil, 0, fmt.Errorf("count audit events: %w", err)
 	}
+	if total <= page.Offset() {
+		return nil, total, nil
+	}
 	rows, _ := s.db.Query(ctx, `
-		SELECT public_id, occurred_at, account_email, action, resource, resource_id`+matchingEvents+`
-		ORDER BY sequence_number DESC LIMIT $4 OFFSET $5`,
+		SELECT public_id, occurred_at, account_email, action, resource, resource_id FROM audit_events
+		WHERE sequence_number IN (SELECT sequence_number`+matchingEvents+` ORDER BY sequence_number DESC LIMIT $4 OFFSET $5)
+		ORDER BY sequence_number DESC`,
 		append(args, page.Size, page.Offset())...)
 	records, err := pgx.CollectRows(rows, pgx.RowToStructByPos[domain.AuditRecord])
 	if err != nil {

@@ -11,6 +11,9 @@ import (
 	"pozornik/server/internal/domain"
 )
 
+// minAnalyzedGrowthPercent leaves a small import to autovacuum, since ANALYZE would take most of its time.
+const minAnalyzedGrowthPercent = 10
+
 // stagedList is a list that the imported file holds rows of.
 type stagedList struct {
 	Name     string
@@ -43,7 +46,15 @@ func (s *Store) mergeStagedRows(ctx context.Context, table datasetTable, options
 		return result, err
 	}
 	result.UnchangedCount = result.RowCount - result.AddedCount - result.UpdatedCount
-	return result, s.markListsImported(ctx, table, lists)
+	storedCount, err := s.markListsImported(ctx, table, lists)
+	if err != nil || result.AddedCount*100 < storedCount*minAnalyzedGrowthPercent {
+		return result, err
+	}
+	// New statistics discard the plans that the checks cached while the table was small.
+	if _, err := s.db.Exec(ctx, "ANALYZE (SKIP_LOCKED) "+table.name); err != nil {
+		return result, fmt.Errorf("analyze %s: %w", table.name, err)
+	}
+	return result, nil
 }
 
 func (s *Store) removeUnstagedRows(ctx context.Context, table datasetTable, listName string, force bool) (int, error) {
@@ -108,21 +119,21 @@ func (s *Store) insertNewRows(ctx context.Context, table datasetTable) (int, err
 	return int(tag.RowsAffected()), nil
 }
 
-func (s *Store) markListsImported(ctx context.Context, table datasetTable, lists []stagedList) error {
+// markListsImported returns the number of rows that lists now hold.
+func (s *Store) markListsImported(ctx context.Context, table datasetTable, lists []stagedList) (storedCount int, err error) {
 	for _, list := range lists {
-		_, err := s.db.Exec(ctx, fmt.Sprintf(`
+		var rowCount int
+		err := s.db.QueryRow(ctx, fmt.Sprintf(`
 			INSERT INTO dataset_lists (dataset, name, row_count, updated_at)
 			SELECT $1, $2::text, count(*), clock_timestamp() FROM %s WHERE %s = $2::text
-			ON CONFLICT (dataset, name) DO UPDATE SET row_count = excluded.row_count, updated_at = excluded.updated_at`,
+			ON CONFLICT (dataset, name) DO UPDATE SET row_count = excluded.row_count, updated_at = excluded.updated_at
+			RETURNING row_count`,
 			table.name, table.listExpression,
-		), table.dataset, list.Name)
+		), table.dataset, list.Name).Scan(&rowCount)
 		if err != nil {
-			return fmt.Errorf("mark list %q as imported: %w", list.Name, err)
+			return 0, fmt.Errorf("mark list %q as imported: %w", list.Name, err)
 		}
+		storedCount += rowCount
 	}
-	// New statistics discard the plans that the checks cached while the table was small.
-	if _, err := s.db.Exec(ctx, "ANALYZE (SKIP_LOCKED) "+table.name); err != nil {
-		return fmt.Errorf("analyze %s: %w", table.name, err)
-	}
-	return nil
+	return storedCount, nil
 }
