@@ -114,3 +114,67 @@ test('a deleted notice leaves the list', async ({ backOffice }) => {
 
   await expect(backOffice.page.getByRole('table')).not.toContainText('Mira');
 });
+
+test('rich text takes a link and an uploaded image', async ({ backOffice, staffApi }) => {
+  const faqPath = '/faq/anonymous-report';
+  const textbox = backOffice.page.getByRole('textbox', { name: 'Answer (Serbian)' });
+  await backOffice.open(faqPath);
+  const serbianInput = backOffice.page.locator('.ra-input', { has: textbox });
+
+  await backOffice.pressButton('Link', serbianInput);
+  await backOffice.enterText('Link', 'https://roads.example/');
+  await backOffice.pressButton('Apply');
+  await serbianInput
+    .locator('[type=file]')
+    .setInputFiles(path.join(ASSETS_DIRECTORY, 'roadworks.jpg'));
+  await expect(textbox.locator('img')).toHaveAttribute('src', /^data:image/);
+  await backOffice.saveRecord();
+
+  const { data } = await (await staffApi('editor')).get(faqPath);
+  expect(data.answer_html.sr).toMatch(
+    /<a href="https:\/\/roads\.example\/".*<img src="\/v1\/files\//,
+  );
+});
+
+test('merging does not bring back what the colleague removed', async ({ backOffice, staffApi }) => {
+  const editor = await staffApi('editor');
+  await backOffice.open(NOTICE_PATH);
+  await backOffice.enterText('Description (English)', 'Wears a green coat.');
+  const removals = { photo_url: null, last_seen_text: null, full_name: { sr: 'Мира Н.' } };
+  await editor.put(NOTICE_PATH, { ...(await editor.get(NOTICE_PATH)).data, ...removals });
+
+  await backOffice.pressButton('Save');
+  await backOffice.pressButton('Merge with the newer version');
+  await expect(backOffice.page.getByText('The changes are merged.')).toBeVisible();
+  await backOffice.saveRecord();
+
+  const { photo_url, last_seen_text, full_name } = (await editor.get(NOTICE_PATH)).data;
+  expect({ photo_url, last_seen_text, full_name }).toEqual(removals);
+});
+
+test('the newer version opens in a tab that is signed in', async ({ backOffice, staffApi }) => {
+  const editor = await staffApi('editor');
+  await backOffice.open(NOTICE_PATH);
+  await backOffice.enterText('Description (English)', 'Wears a green coat.');
+  await editor.put(NOTICE_PATH, { ...(await editor.get(NOTICE_PATH)).data, status: 'resolved' });
+  await backOffice.pressButton('Save');
+
+  const popup = backOffice.page.waitForEvent('popup');
+  await backOffice.page.getByRole('link', { name: /in a new tab/ }).click();
+
+  await expect((await popup).getByRole('radio', { name: 'Resolved' })).toBeChecked();
+});
+
+test('leaving after removing the only attachment asks first', async ({ backOffice }) => {
+  await backOffice.open('/articles/new-document-office');
+  await backOffice.pressButton(
+    'Remove',
+    backOffice.page.getByRole('group', { name: 'Attachment 1' }),
+  );
+  const dismissal = backOffice.page.waitForEvent('dialog').then(dialog => dialog.dismiss());
+
+  await backOffice.page.getByRole('link', { name: 'Cancel' }).click();
+  await dismissal;
+
+  await expect(backOffice.page.getByRole('button', { name: 'Save' })).toBeVisible();
+});

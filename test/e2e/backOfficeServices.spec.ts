@@ -118,3 +118,51 @@ for (const id of [
     expect((await editor.get(`/services/${id}`)).data).toMatchObject(expected);
   });
 }
+
+test.describe('rearranging the fields of a saved form', () => {
+  const SERVICE_PATH = '/services/lost-document';
+
+  test.beforeEach(async ({ backOffice }) => {
+    await backOffice.signIn('editor');
+    await backOffice.open(SERVICE_PATH);
+  });
+
+  test('a moved field keeps its own settings', async ({ backOffice, staffApi }) => {
+    const editor = await staffApi('editor');
+    const [type, isKnown, number, date, phone] = (await editor.get(SERVICE_PATH)).data.config
+      .fields;
+
+    await backOffice.pressButton('Move down', getGroup(backOffice, 'Field 3'));
+    await backOffice.saveRecord();
+
+    expect((await editor.get(SERVICE_PATH)).data.config.fields).toEqual([
+      type,
+      isKnown,
+      date,
+      number,
+      phone,
+    ]);
+  });
+
+  test('a removed field leaves nothing to the fields that take its index', async ({
+    backOffice,
+    staffApi,
+  }) => {
+    const editor = await staffApi('editor');
+    const [type, isKnown, , date, phone] = (await editor.get(SERVICE_PATH)).data.config.fields;
+
+    await backOffice.pressButton('Remove', getGroup(backOffice, 'Field 3'));
+    await backOffice.pressButton('Add field');
+    await backOffice.enterText('Label (Serbian)', 'Мјесто', getGroup(backOffice, 'Field 5'));
+    await backOffice.saveRecord();
+
+    const addedField = { name: 'field_1', type: 'text', label: { sr: 'Мјесто' }, required: false };
+    expect((await editor.get(SERVICE_PATH)).data.config.fields).toEqual([
+      type,
+      isKnown,
+      date,
+      phone,
+      addedField,
+    ]);
+  });
+});

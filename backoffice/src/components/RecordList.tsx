@@ -59,7 +59,7 @@ export function RecordList<Item extends RaRecord>({
             sx={{
               flexWrap: 'wrap',
               alignItems: 'center',
-              gap: 1.5,
+              gap: 2,
               p: 2,
               borderBottom: 1,
               borderColor: 'divider',

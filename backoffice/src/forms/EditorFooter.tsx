@@ -17,7 +17,13 @@ import { colors } from '../theme';
 import { UPLOAD_MUTATION_KEY } from './fileInputs';
 import { mergeEdits } from './mergeEdits';
 
-export function EditorFooter({ canDelete }: { canDelete: boolean }) {
+interface EditorFooterProps {
+  canDelete: boolean;
+  /** Called after a merge has replaced the form's values. */
+  onMerged: () => void;
+}
+
+export function EditorFooter({ canDelete, onMerged }: EditorFooterProps) {
   const resource = useResourceName();
   const record = useRecordContext();
   const { errors, isSubmitting, submitCount } = useFormState();
@@ -41,7 +47,13 @@ export function EditorFooter({ canDelete }: { canDelete: boolean }) {
         boxShadow: `0 4px 24px ${colors.shadow}`,
       }}
     >
-      {record && <ConflictAlert record={record} isVisible={errorCode === 'stale_revision'} />}
+      {record && (
+        <ConflictAlert
+          onMerged={onMerged}
+          record={record}
+          isVisible={errorCode === 'stale_revision'}
+        />
+      )}
       <Stack direction="row" sx={{ alignItems: 'center', flexWrap: 'wrap', gap: 1 }}>
         <Button
           type="submit"
@@ -71,7 +83,13 @@ export function EditorFooter({ canDelete }: { canDelete: boolean }) {
   );
 }
 
-function ConflictAlert({ record, isVisible }: { record: RaRecord; isVisible: boolean }) {
+interface ConflictAlertProps {
+  record: RaRecord;
+  isVisible: boolean;
+  onMerged: () => void;
+}
+
+function ConflictAlert({ record, isVisible, onMerged }: ConflictAlertProps) {
   const resource = useResourceName();
   const dataProvider = useDataProvider();
   const form = useFormContext();
@@ -79,9 +97,11 @@ function ConflictAlert({ record, isVisible }: { record: RaRecord; isVisible: boo
   const merge = useMutation({
     mutationFn: () => dataProvider.getOne<RaRecord>(resource, { id: record.id }),
     onSuccess: ({ data: latest }) => {
-      form.reset(mergeEdits(mergedRecord ?? record, form.getValues(), latest), {
-        keepDefaultValues: true,
-      });
+      const values = mergeEdits(mergedRecord ?? record, form.getValues(), latest);
+      // The revision is set as an edit, so that the form still counts as unsaved.
+      form.reset({ ...values, revision: null });
+      form.setValue('revision', latest.revision, { shouldDirty: true });
+      onMerged();
       setMergedRecord(latest);
     },
   });

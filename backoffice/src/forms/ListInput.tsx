@@ -1,6 +1,6 @@
 import { Box, Button, IconButton, Stack, Typography } from '@mui/material';
 import type { ReactNode } from 'react';
-import { useFieldArray } from 'react-hook-form';
+import { set, useFieldArray, useFormContext, useFormState } from 'react-hook-form';
 import { Icon } from '../components/Icon';
 import { t } from '../i18n';
 import { PathErrors } from './inputs';
@@ -36,6 +36,33 @@ export function ItemActions({ index, itemCount, onMove, onRemove }: ItemActionsP
   );
 }
 
+/**
+ * react-hook-form fills an absent value from the default at the same path, so after a change of
+ * indexes an item would inherit another item's text. Each change first drops the list's defaults.
+ */
+function useList(source: string) {
+  const { resetDefaultValues } = useFormContext();
+  const formState = useFormState();
+  const { fields, append, move, remove } = useFieldArray({ name: source });
+
+  function withoutDefaults<Args extends unknown[]>(change: (...args: Args) => void) {
+    return (...args: Args) => {
+      const defaultValues = structuredClone({ ...formState.defaultValues });
+      // No item equals this one, so the list counts as unsaved even when it becomes empty.
+      set(defaultValues, source, [{ isChanged: true }]);
+      resetDefaultValues(defaultValues, { keepDirty: true });
+      change(...args);
+    };
+  }
+
+  return {
+    fields,
+    append: withoutDefaults(append),
+    move: withoutDefaults(move),
+    remove: withoutDefaults(remove),
+  };
+}
+
 interface ListInputProps {
   source: string;
   /** Followed by the item's number in its heading. */
@@ -54,7 +81,7 @@ export function ListInput({
   renderItem,
   renderAddButton,
 }: ListInputProps) {
-  const { fields, append, move, remove } = useFieldArray({ name: source });
+  const { fields, append, move, remove } = useList(source);
   const ItemFrame = isCompact ? CompactItemFrame : CardItemFrame;
   return (
     <Box>

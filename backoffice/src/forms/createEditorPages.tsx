@@ -1,12 +1,14 @@
 import { useQueryClient } from '@tanstack/react-query';
-import type { ComponentType } from 'react';
+import { useState, type ComponentType } from 'react';
 import {
   CreateBase,
   EditBase,
   Form,
+  RecordContextProvider,
   useEditContext,
   useNotify,
   useRedirect,
+  type Identifier,
   type RaRecord,
 } from 'react-admin';
 import type { FieldValues } from 'react-hook-form';
@@ -54,17 +56,22 @@ export function createEditorPages<Item extends RaRecord & { updated_at: string }
   transform,
   canDelete = true,
 }: EditorOptions<Item>) {
-  function EditorForm({ isNew }: { isNew?: boolean }) {
+  function EditorForm({ id }: { id?: Identifier }) {
+    // A merge remounts the inputs, which would otherwise fill absent values from the old revision.
+    const [mergeCount, setMergeCount] = useState(0);
     return (
       <Form<FieldValues>
         noValidate
         warnWhenUnsavedChanges
         disableInvalidFormNotification
         validate={skipClientValidation}
-        defaultValues={isNew ? defaultValues : undefined}
+        defaultValues={id === undefined ? defaultValues : undefined}
       >
-        <Inputs />
-        <EditorFooter canDelete={canDelete} />
+        {/* react-admin's inputs fill absent values from the record, so they see its id only. */}
+        <RecordContextProvider value={id === undefined ? undefined : { id }}>
+          <Inputs key={mergeCount} />
+        </RecordContextProvider>
+        <EditorFooter canDelete={canDelete} onMerged={() => setMergeCount(count => count + 1)} />
       </Form>
     );
   }
@@ -73,7 +80,7 @@ export function createEditorPages<Item extends RaRecord & { updated_at: string }
     return (
       <CreateBase transform={transform} mutationOptions={useSaveOptions()}>
         <PageHeader isDetail title={createTitle} />
-        <EditorForm isNew />
+        <EditorForm />
       </CreateBase>
     );
   }
@@ -90,7 +97,7 @@ export function createEditorPages<Item extends RaRecord & { updated_at: string }
           title={getTitle(record)}
           subtitle={t('editor.updated_at', { time: formatDateTime(record.updated_at) })}
         />
-        <EditorForm />
+        <EditorForm id={record.id} />
       </>
     );
   }

@@ -58,7 +58,15 @@ export function LocalizedInput({
 type EnumInputProps = SelectInputProps & { labels: Record<string, LocalizedText> };
 
 export function EnumInput({ labels, ...props }: EnumInputProps) {
-  return <SelectInput choices={toChoices(labels)} translateChoice={false} isRequired {...props} />;
+  return (
+    <SelectInput
+      margin="none"
+      choices={toChoices(labels)}
+      translateChoice={false}
+      isRequired
+      {...props}
+    />
+  );
 }
 
 /** The largest page that the server returns. */
@@ -98,6 +106,7 @@ export function RecordSelectInput<Item extends RaRecord<string>>({
   return (
     <SelectInput
       {...props}
+      margin="none"
       choices={choices}
       isPending={isPending}
       translateChoice={false}

@@ -1,6 +1,7 @@
 import { Box, Button, Drawer, useMediaQuery } from '@mui/material';
 import { useQuery } from '@tanstack/react-query';
-import { useState, type ReactNode } from 'react';
+import { useLayoutEffect, useState, type ReactNode } from 'react';
+import { useLocation } from 'react-admin';
 import { INBOXES } from '../api/access';
 import { refreshAccount } from '../api/authProvider';
 import { useSession } from '../api/session';
@@ -19,6 +20,11 @@ export function Layout({ children }: { children: ReactNode }) {
     queryFn: refreshAccount,
     enabled: Boolean(account),
   });
+
+  const { pathname } = useLocation();
+  useLayoutEffect(() => {
+    scrollTo(0, 0);
+  }, [pathname]);
 
   return (
     <Box sx={{ display: 'flex', alignItems: 'start', '@media print': { display: 'block' } }}>

@@ -19,7 +19,7 @@ export function SessionExpiredDialog() {
     >
       <DialogTitle>{t('session.expired')}</DialogTitle>
       <DialogContent>
-        <DialogContentText sx={{ mb: 2 }}>{t('session.expired_text')}</DialogContentText>
+        <DialogContentText sx={{ mb: 3 }}>{t('session.expired_text')}</DialogContentText>
         <SignInForm email={account?.email} onSubmit={signIn} />
         <Button fullWidth component={LinkBase} to={SIGN_OUT_PATH} sx={{ mt: 1 }}>
           {t('session.sign_out')}

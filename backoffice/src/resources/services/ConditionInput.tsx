@@ -52,6 +52,7 @@ export function ConditionInput({ source, fieldsPath, index }: ConditionInputProp
     choices.length > 0 && (
       <>
         <SelectInput
+          margin="none"
           source={source}
           label={t('services.condition')}
           choices={choices}
