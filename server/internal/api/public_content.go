@@ -11,7 +11,7 @@ import (
 )
 
 const (
-	responseCacheBytes = 8 << 20
+	responseCacheBytes = 4 << 20
 	// responseCacheTimeToLive bounds how long a replica serves content that was changed through another one.
 	responseCacheTimeToLive = 5 * time.Second
 

@@ -21,6 +21,10 @@ const (
 	// accountSignInFailuresPerHour counts all addresses. It is higher than one address can
 	// reach, so that one client cannot lock a staff member out.
 	accountSignInFailuresPerHour = 100
+	// limiterSlotCount keeps all limiters together under 20 MB.
+	limiterSlotCount = 10_000
+	// accountLimiterSlotCount is higher, because an eviction there admits more password guesses.
+	accountLimiterSlotCount = 40_000
 	// ipv6PrefixLength is the smallest network that a subscriber is given.
 	ipv6PrefixLength = 64
 )
@@ -42,14 +46,17 @@ type limiters struct {
 func newLimiters(cfg config.Config, now func() time.Time) limiters {
 	newQuota := func(limit int) quota {
 		addressLimit := min(limit, math.MaxInt/cfg.AddressLimitFactor) * cfg.AddressLimitFactor
-		return quota{perClient: ratelimit.New(limit, now), perAddress: ratelimit.New(addressLimit, now)}
+		return quota{
+			perClient:  ratelimit.New(limit, limiterSlotCount, now),
+			perAddress: ratelimit.New(addressLimit, limiterSlotCount, now),
+		}
 	}
 	return limiters{
 		checks:         newQuota(cfg.ChecksPerHour),
 		reports:        newQuota(cfg.ReportsPerHour),
 		messages:       newQuota(messagesPerHour),
 		signIns:        newQuota(signInFailuresPerHour),
-		accountSignIns: ratelimit.New(accountSignInFailuresPerHour, now),
+		accountSignIns: ratelimit.New(accountSignInFailuresPerHour, accountLimiterSlotCount, now),
 	}
 }
 

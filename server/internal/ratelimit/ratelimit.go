@@ -15,9 +15,6 @@ const (
 	window = time.Hour
 	// slotDuration bounds a key's memory: requests of one slot share an entry.
 	slotDuration = time.Minute
-	// maxSlotCount bounds the slots of all keys together, and so a limiter's memory to 3 MB.
-	// Beyond it, the least recently used key is evicted.
-	maxSlotCount = 20_000
 )
 
 // slot counts requests until a whole window has passed since the last of them.
@@ -30,19 +27,22 @@ type slot struct {
 
 // Limiter admits at most limit requests per key in any hour. It keeps only hashes of the keys.
 type Limiter struct {
-	limit int
-	now   func() time.Time
-	epoch time.Time
-	seed  maphash.Seed
+	limit        int
+	maxSlotCount int
+	now          func() time.Time
+	epoch        time.Time
+	seed         maphash.Seed
 
 	mutex     sync.Mutex
 	slots     *simplelru.LRU[uint64, []slot]
 	slotCount int
 }
 
-// New returns a Limiter that reads the time from now. limit must be positive.
-func New(limit int, now func() time.Time) *Limiter {
-	l := &Limiter{limit: limit, now: now, epoch: now(), seed: maphash.MakeSeed()}
+// New returns a Limiter that reads the time from now. Beyond maxSlotCount slots of all keys
+// together, each at most 150 bytes, it evicts the least recently used key. limit and
+// maxSlotCount must be positive.
+func New(limit, maxSlotCount int, now func() time.Time) *Limiter {
+	l := &Limiter{limit: limit, maxSlotCount: maxSlotCount, now: now, epoch: now(), seed: maphash.MakeSeed()}
 	// NewLRU fails only for a size below 1.
 	l.slots, _ = simplelru.NewLRU(maxSlotCount, func(_ uint64, removed []slot) { l.slotCount -= len(removed) })
 	return l
@@ -116,7 +116,7 @@ func (l *Limiter) storeSlots(keyHash uint64, slots []slot) {
 	previousSlots, _ := l.slots.Peek(keyHash)
 	l.slotCount += len(slots) - len(previousSlots)
 	l.slots.Add(keyHash, slots)
-	for l.slotCount > maxSlotCount {
+	for l.slotCount > l.maxSlotCount {
 		l.slots.RemoveOldest()
 	}
 }

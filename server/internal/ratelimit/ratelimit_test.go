@@ -12,10 +12,12 @@ import (
 	"pozornik/server/internal/testvectors"
 )
 
+const maxSlotCount = 100
+
 // newLimiter returns a Limiter and the time that it reads, for the test to move.
 func newLimiter(limit int) (*Limiter, *time.Time) {
 	now := time.Unix(0, 0)
-	return New(limit, func() time.Time { return now }), &now
+	return New(limit, maxSlotCount, func() time.Time { return now }), &now
 }
 
 func reserveKey(limiter *Limiter, key string) error {

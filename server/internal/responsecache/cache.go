@@ -5,13 +5,19 @@ import (
 	"container/list"
 	"context"
 	"errors"
+	"fmt"
 	"sync"
 	"time"
+
+	"golang.org/x/sync/semaphore"
 )
 
 const (
 	// loadTimeout replaces the request's own deadline, since other requests wait for the same load.
 	loadTimeout = 10 * time.Second
+	// maxConcurrentLoads keeps a burst of misses from taking every database connection, and
+	// bounds its memory: a load holds its records and a gzip writer of about 1 MB.
+	maxConcurrentLoads = 4
 	// entryOverheadBytes approximates the bookkeeping of one entry, so that small responses are bounded too.
 	entryOverheadBytes = 512
 )
@@ -43,6 +49,7 @@ type Cache struct {
 	maxBytes   int
 	timeToLive time.Duration
 	now        func() time.Time
+	loads      *semaphore.Weighted
 
 	mutex   sync.RWMutex
 	entries map[Key]*entry
@@ -53,7 +60,10 @@ type Cache struct {
 
 // New returns an empty cache that holds at most maxBytes.
 func New(maxBytes int, timeToLive time.Duration, now func() time.Time) *Cache {
-	return &Cache{maxBytes: maxBytes, timeToLive: timeToLive, now: now, entries: map[Key]*entry{}}
+	return &Cache{
+		maxBytes: maxBytes, timeToLive: timeToLive, now: now,
+		loads: semaphore.NewWeighted(maxConcurrentLoads), entries: map[Key]*entry{},
+	}
 }
 
 // Get returns the response for key. Concurrent misses share one call of load. Errors are not cached.
@@ -104,6 +114,11 @@ func (c *Cache) loadEntry(ctx context.Context, pending *entry, load LoadFunc) {
 	defer c.storeEntry(pending)
 	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), loadTimeout)
 	defer cancel()
+	if err := c.loads.Acquire(ctx, 1); err != nil {
+		pending.err = fmt.Errorf("wait for one of %d concurrent loads: %w", maxConcurrentLoads, err)
+		return
+	}
+	defer c.loads.Release(1)
 
 	value, err := load(ctx)
 	if err != nil {

@@ -68,6 +68,26 @@ func TestGet_ReloadsExpiredResponse(t *testing.T) {
 	require.Equal(t, "2", getBody(t, cache, articlesKey, loadValue(2)))
 }
 
+func TestGet_BoundsConcurrentLoads(t *testing.T) {
+	synctest.Test(t, func(t *testing.T) {
+		cache, release := newCache(), make(chan struct{})
+		defer close(release)
+		var loadCount atomic.Int32
+		load := func(context.Context) (any, error) {
+			loadCount.Add(1)
+			<-release
+			return 1, nil
+		}
+
+		for page := range 10 {
+			go func() { _, _ = cache.Get(t.Context(), responsecache.Key{Query: strconv.Itoa(page)}, load) }()
+		}
+		synctest.Wait()
+
+		require.EqualValues(t, 4, loadCount.Load())
+	})
+}
+
 func TestGet_CoalescesConcurrentMisses(t *testing.T) {
 	synctest.Test(t, func(t *testing.T) {
 		cache, release := newCache(), make(chan struct{})
