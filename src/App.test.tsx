@@ -13,10 +13,9 @@ import { CACHE_STORAGE_KEY } from './api/queryPersister';
 const HOUR_MS = 60 * 60 * 1000;
 const DIRECTORATE = buildUnit({ type: 'directorate', name: 'Doboj directorate' });
 
-async function launchWithContent(unit = DIRECTORATE) {
-  const environment = createEnvironment();
+async function launchWithContent(environment = createEnvironment()) {
   const headers = { etag: '"v1"' };
-  environment.server.setReply('GET /units', { body: { items: [unit] }, headers });
+  environment.server.setReply('GET /units', { body: { items: [DIRECTORATE] }, headers });
   environment.server.setReply('GET /faq', { body: { items: [] }, headers });
   environment.server.setReply('GET /wanted-notices', { body: { items: [] }, headers });
   return renderApp(environment);
@@ -127,10 +126,13 @@ describe('launch', () => {
 describe('a render error', () => {
   async function openBrokenScreen() {
     jest.spyOn(console, 'error').mockImplementation();
-    const environment = await launchWithContent({ ...DIRECTORATE, lat: null });
+    const environment = createEnvironment();
+    environment.device.MapView = () => {
+      throw new Error('MapView failed to render');
+    };
+    await launchWithContent(environment);
     await pressControl('Units', 'tab');
     await pressControl(/^Doboj directorate/);
-    return environment;
   }
 
   it('shows the recovery screen', async () => {

@@ -2,6 +2,7 @@ import { infiniteQueryOptions, queryOptions } from '@tanstack/react-query';
 import { removeListedArticle, type ArticlePages } from './articleCache';
 import {
   ARTICLES_PATH,
+  articleSchema,
   createArticlePageResource,
   type Article,
   type ArticleCategory,
@@ -33,7 +34,7 @@ export function createArticleListQuery(
 export function createArticleQuery(apiClient: ApiClient, articleId: string) {
   const resource: ContentResource<Article> = {
     path: `${ARTICLES_PATH}/${encodeURIComponent(articleId)}`,
-    isValid: body => typeof body.body_html === 'string',
+    schema: articleSchema,
   };
   return queryOptions({
     queryKey: [resource.path],

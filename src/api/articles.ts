@@ -1,4 +1,6 @@
-import { hasItems, type ContentResource } from './content';
+import * as v from 'valibot';
+import type { ContentResource } from './content';
+import { createItemsSchema, timestampSchema } from './responseBody';
 import type { Schemas } from './types';
 
 export type Article = Schemas['Article'];
@@ -15,6 +17,18 @@ export const ARTICLE_CATEGORIES = [
 
 export const ARTICLES_PATH = '/articles';
 
+export const articleSchema = v.object({
+  id: v.string(),
+  category: v.picklist(ARTICLE_CATEGORIES),
+  title: v.string(),
+  body_html: v.string(),
+  thumbnail_url: v.nullable(v.string()),
+  image_urls: v.array(v.string()),
+  attachments: v.array(v.object({ name: v.string(), url: v.string() })),
+  published_at: timestampSchema,
+  updated_at: timestampSchema,
+});
+
 const ARTICLE_PAGE_SIZE = 20;
 
 /** Lists every category when `category` is undefined. Pages start at 1. */
@@ -26,7 +40,7 @@ export function createArticlePageResource(
   return {
     path: ARTICLES_PATH,
     params: { category, page, size },
-    isValid: hasItems,
+    schema: v.object({ items: createItemsSchema(articleSchema), has_more: v.boolean() }),
     isAlwaysRevalidated: true,
   };
 }

@@ -1,13 +1,37 @@
+import * as v from 'valibot';
 import type { ApiClient } from './client';
-import { requireValidBody } from './requestError';
+import { dateSchema, parseBody, timestampSchema } from './responseBody';
 import type { Schemas } from './types';
+
+const violationSchema = v.object({
+  ref: v.string(),
+  plate: v.string(),
+  occurred_at: timestampSchema,
+  location_text: v.string(),
+  speed_kmh: v.number(),
+  limit_kmh: v.number(),
+  photo_url: v.nullable(v.string()),
+  fine_amount: v.nullish(v.number()),
+  penalty_points: v.nullish(v.number()),
+});
+
+const documentResultSchema = v.pipe(
+  v.object({
+    doc_type: v.picklist(['id_card', 'passport', 'driving_licence', 'vehicle_registration']),
+    doc_number: v.string(),
+    invalid: v.boolean(),
+    invalid_since: v.nullable(dateSchema),
+    list_updated_at: timestampSchema,
+  }),
+  v.check(result => !result.invalid || result.invalid_since !== null),
+);
 
 export async function checkViolation(
   client: ApiClient,
   request: Schemas['ViolationCheckRequest'],
 ): Promise<Schemas['Violation']> {
   const { data } = await client.post<unknown>('/checks/violation', request);
-  return requireValidBody(data, body => typeof body.occurred_at === 'string');
+  return parseBody(violationSchema, data);
 }
 
 export async function checkDocument(
@@ -15,5 +39,5 @@ export async function checkDocument(
   request: Schemas['DocumentCheckRequest'],
 ): Promise<Schemas['DocumentCheckResult']> {
   const { data } = await client.post<unknown>('/checks/document', request);
-  return requireValidBody(data, body => typeof body.invalid === 'boolean');
+  return parseBody(documentResultSchema, data);
 }

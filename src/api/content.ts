@@ -1,11 +1,11 @@
 import type { ApiClient } from './client';
-import { requireValidBody } from './requestError';
+import { parseBody, type BodySchema } from './responseBody';
 
-/** A public read. `Body` is the reply's type, and `isValid` is its check at run time. */
+/** A public read. Only a reply that `schema` accepts replaces the cached one. */
 export interface ContentResource<Body> {
   path: string;
   params?: Record<string, string | number | undefined>;
-  isValid: (body: Partial<Record<keyof Body, unknown>>) => boolean;
+  schema: BodySchema<Body>;
   /** Revalidated at every launch, foreground and visit, and not only after 24 hours. */
   isAlwaysRevalidated?: boolean;
 }
@@ -13,10 +13,6 @@ export interface ContentResource<Body> {
 export interface Content<Body> {
   body: Body;
   etag: string | null;
-}
-
-export function hasItems(body: { items?: unknown }): boolean {
-  return Array.isArray(body.items);
 }
 
 /** Fetches `resource`, or returns `cached` when the server confirms that it is still current. */
@@ -35,7 +31,7 @@ export async function fetchContent<Body>(
   }
   const etag: unknown = response.headers.etag;
   return {
-    body: requireValidBody<Body>(response.data, body => resource.isValid(body as object)),
+    body: parseBody(resource.schema, response.data),
     etag: typeof etag === 'string' ? etag : null,
   };
 }

@@ -1,9 +1,8 @@
 import * as v from 'valibot';
 import type { ApiClient } from './client';
-import { requireValidBody } from './requestError';
+import { parseBody, timestampSchema } from './responseBody';
 import type { Schemas } from './types';
 
-const timestampSchema = v.pipe(v.string(), v.isoTimestamp());
 const referenceSchema = v.pipe(v.string(), v.regex(/^R-\d{4}-\d{6}$/));
 const receiptSchema = v.object({ reference: referenceSchema });
 const reviewStatusSchema = v.picklist(['received', 'in_review', 'closed']);
@@ -21,10 +20,6 @@ export const reportStatusSchema = v.object({
   status_history: v.array(v.object({ status: reviewStatusSchema, changed_at: timestampSchema })),
   messages: v.array(messageSchema),
 }) satisfies v.GenericSchema<Schemas['ReportStatus']>;
-
-function parseBody<Body>(schema: v.GenericSchema<Body>, body: unknown): Body {
-  return requireValidBody<Body>(body, record => v.is(schema, record));
-}
 
 function buildAuthorization(localId: string) {
   return { headers: { Authorization: `Bearer ${localId}` } };

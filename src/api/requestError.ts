@@ -1,7 +1,7 @@
 import { AxiosError, isAxiosError, type AxiosResponse } from 'axios';
 import type { Schemas } from './types';
 
-export type RequestErrorKind =
+type RequestErrorKind =
   'offline' | 'unreachable' | 'timeout' | 'rate_limited' | 'not_found' | 'rejected';
 
 const TIMEOUT_CODES: unknown[] = [AxiosError.ECONNABORTED, AxiosError.ETIMEDOUT];
@@ -20,6 +20,11 @@ export class RequestError extends Error {
 
 export function isRecord(value: unknown): value is Record<string, unknown> {
   return typeof value === 'object' && value !== null;
+}
+
+/** The server's explanation of a refusal: its message, then the message of each field. */
+export function formatErrorReply({ message, fields }: Schemas['Error']): string {
+  return [message, ...Object.values(fields ?? {})].join(' ');
 }
 
 function isErrorReply(body: unknown): body is Schemas['Error'] {
@@ -47,18 +52,4 @@ export function toRequestError(error: unknown, isOnline: boolean): RequestError 
   }
   const isTimeout = isAxiosError(error) && TIMEOUT_CODES.includes(error.code);
   return new RequestError(isTimeout ? 'timeout' : 'unreachable');
-}
-
-/**
- * Returns `body` when `isValid` accepts it. A Wi-Fi login page also answers 200, and must not be
- * read as a result.
- */
-export function requireValidBody<Body>(
-  body: unknown,
-  isValid: (record: Record<string, unknown>) => boolean,
-): Body {
-  if (!isRecord(body) || !isValid(body)) {
-    throw new RequestError('unreachable');
-  }
-  return body as Body;
 }

@@ -1,19 +1,19 @@
 import * as v from 'valibot';
 import type { ApiClient } from './client';
 import type { ContentResource } from './content';
-import { requireValidBody } from './requestError';
+import { parseBody, timestampSchema } from './responseBody';
 import type { Schemas } from './types';
 
 /** Only the envelope is checked here; `parseRegistry` reads each group and service on its own. */
 export const registryResource: ContentResource<{ groups: unknown[] }> = {
   path: '/services',
-  isValid: body => Array.isArray(body.groups),
+  schema: v.object({ groups: v.array(v.unknown()) }),
   isAlwaysRevalidated: true,
 };
 
 const lookupResultSchema = v.object({
   result_values: v.array(v.object({ label: v.string(), value: v.string() })),
-  list_updated_at: v.pipe(v.string(), v.isoTimestamp()),
+  list_updated_at: timestampSchema,
 });
 
 export async function lookUpRow(
@@ -23,5 +23,5 @@ export async function lookUpRow(
 ): Promise<Schemas['LookupResult']> {
   const path = `/services/${encodeURIComponent(serviceId)}/lookup`;
   const response = await client.post<unknown>(path, { answers });
-  return requireValidBody(response.data, body => v.is(lookupResultSchema, body));
+  return parseBody(lookupResultSchema, response.data);
 }

@@ -1,6 +1,6 @@
 import type { ApiClient } from '../api/client';
 import { fetchReportStatus, postReport } from '../api/reports';
-import { RequestError } from '../api/requestError';
+import { formatErrorReply, RequestError } from '../api/requestError';
 import type { Schemas } from '../api/types';
 import type { PhotoStorage } from '../device/types';
 import type { Report } from '../stores/reportRecord';
@@ -38,8 +38,7 @@ function toFailureOutcome(error: unknown): DeliveryOutcome {
     return { type: 'rate_limited', retryAfterMs: error.retryAfterMs };
   }
   if (error instanceof RequestError && error.reply) {
-    const { message, fields = {} } = error.reply;
-    return { type: 'rejected', serverMessage: [message, ...Object.values(fields)].join(' ') };
+    return { type: 'rejected', serverMessage: formatErrorReply(error.reply) };
   }
   return { type: 'unreachable' };
 }

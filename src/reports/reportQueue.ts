@@ -10,7 +10,7 @@ import { getOutcomeChanges, getRemainingDelayMs } from './deliveryTransitions';
 /** Counted from the last upload progress, since three photos can take minutes on a slow link. */
 const STALL_TIMEOUT_MS = 30_000;
 
-export interface ReportQueueDependencies {
+interface ReportQueueDependencies {
   reportsStore: ReportsStore;
   deviceStateStore: DeviceStateStore;
   apiClient: ApiClient;

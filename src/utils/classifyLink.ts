@@ -1,4 +1,4 @@
-export type LinkTarget =
+type LinkTarget =
   | { kind: 'page' | 'document'; url: string; host: string }
   | { kind: 'phone'; phoneNumber: string }
   | { kind: 'email'; email: string }

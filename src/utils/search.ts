@@ -21,7 +21,9 @@ export function createSearch<Item>(
   return query => {
     const queryWords = toSearchWords(query);
     return entries
-      .filter(({ words }) => queryWords.every(prefix => words.some(w => w.startsWith(prefix))))
+      .filter(({ words }) =>
+        queryWords.every(prefix => words.some(word => word.startsWith(prefix))),
+      )
       .map(({ item }) => item);
   };
 }

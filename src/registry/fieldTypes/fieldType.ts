@@ -1,5 +1,4 @@
 import type { Schemas } from '../../api/types';
-import type { TextFieldType } from '../../components/form/TextField';
 import { validateLength, type FieldError } from '../../utils/validation';
 import { normalizeText } from '../../utils/text';
 import { matchesPattern } from '../pattern';
@@ -14,7 +13,16 @@ export interface ParsedAnswer {
 
 export interface FieldType {
   /** The component that edits the answer: a picker, a switch, or a text input of that type. */
-  control: 'date' | 'select' | 'switch' | TextFieldType;
+  control:
+    | 'date'
+    | 'select'
+    | 'switch'
+    | 'text'
+    | 'multiline'
+    | 'identifier'
+    | 'number'
+    | 'phone'
+    | 'email';
   /** Validates and normalizes an answer that is present, as the server does. */
   parseAnswer: (answer: unknown, field: Field) => ParsedAnswer;
 }

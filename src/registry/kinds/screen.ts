@@ -1,12 +1,14 @@
 import * as v from 'valibot';
 import { ARTICLE_CATEGORIES } from '../../api/articles';
 import type { Schemas } from '../../api/types';
+import { UNIT_TYPES } from '../../api/units';
+import { NOTICE_KINDS } from '../../api/wantedNotices';
 import { defineKind, type ServiceRoute } from './serviceKind';
 
 const paramsSchema = v.object({
   category: v.optional(v.picklist(ARTICLE_CATEGORIES)),
-  kind: v.optional(v.picklist(['missing', 'international'])),
-  type: v.optional(v.picklist(['directorate', 'station'])),
+  kind: v.optional(v.picklist(NOTICE_KINDS)),
+  type: v.optional(v.picklist(UNIT_TYPES)),
 });
 
 type GetRoute = (params: v.InferOutput<typeof paramsSchema>) => ServiceRoute;
