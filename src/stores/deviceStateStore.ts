@@ -34,6 +34,8 @@ export function watchDeviceState(device: Device, store: DeviceStateStore): Unsub
       store.setState({ isForeground });
     }
   });
+  // The app can become active between `loadDeviceStateStore` and this subscription.
+  store.setState({ isForeground: device.lifecycle.isForeground() });
   return () => {
     unsubscribeNetwork();
     unsubscribeLifecycle();
