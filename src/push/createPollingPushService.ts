@@ -68,7 +68,10 @@ export const createPollingPushService: PushServiceFactory = ({ apiClient, device
     if (subscriptions[topic] !== subscription || page.body.items.length === 0) {
       return [];
     }
-    await saveSubscription(topic, markPageSeen(page, subscription.seenArticleIds));
+    // After a failed write the articles still count as seen in memory, so they are reported now.
+    await saveSubscription(topic, markPageSeen(page, subscription.seenArticleIds)).catch(
+      () => undefined,
+    );
     return page.body.items
       .filter(article => !subscription.seenArticleIds.includes(article.id))
       .filter(article => Date.parse(article.published_at) >= subscription.oldestSeenAtMs)

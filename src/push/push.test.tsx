@@ -53,6 +53,16 @@ it('notifies at launch of an article published while the app was closed', async 
   expect(listNotifiedIds(environment)).toEqual(['new']);
 });
 
+it('notifies of a new article once while storage is full', async () => {
+  const environment = await subscribeToNews();
+  environment.device.storage.isFull = true;
+  publish(environment, [NEW_ARTICLE, OLD_ARTICLE]);
+
+  await advanceTime(POLL_INTERVAL_MS * 2);
+
+  expect(listNotifiedIds(environment)).toEqual(['new']);
+});
+
 it('ignores an article of another topic', async () => {
   const environment = await subscribeToNews();
   publish(environment, [{ ...NEW_ARTICLE, category: 'competition' }, OLD_ARTICLE]);
