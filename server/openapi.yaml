@@ -483,6 +483,7 @@ paths:
       operationId: listStaffArticles
       tags: [staff]
       summary: List article records
+      description: With `q`, `total` counts at most 10,000 records from the start of the page; later pages reach the rest.
       x-roles: [editor]
       security:
         - staffToken: []

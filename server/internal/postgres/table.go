@@ -12,7 +12,7 @@ import (
 	"pozornik/server/internal/domain"
 )
 
-// maxSortedMatchCount is the number of search matches up to which sorting them all
+// maxSortedMatchCount is the number of search matches below which sorting them all
 // is cheaper than walking the index of the list order until a page is full.
 const maxSortedMatchCount = 10_000
 
@@ -54,19 +54,24 @@ func (t *Table[R]) ListAll(ctx context.Context, store *Store, filter RecordFilte
 	return t.selectAll(ctx, store, "WHERE "+condition+" ORDER BY "+t.order, args...)
 }
 
-// ListPage returns one page of the matching records, and the number of all matches.
+// ListPage returns one page of the matching records, and the number of all matches. A search
+// reads table rows to count them, so it counts at most maxSortedMatchCount from the start of the page.
 func (t *Table[R]) ListPage(ctx context.Context, store *Store, filter RecordFilter, page domain.Page) ([]R, int, error) {
 	condition, args := filter.buildCondition()
 	source := t.name + " WHERE " + condition
 
+	countedSource := source
+	if filter.Search != "" {
+		countedSource = fmt.Sprintf("(SELECT FROM %s LIMIT %d) AS matches", source, page.Offset()+maxSortedMatchCount)
+	}
 	var total int
-	if err := store.db.QueryRow(ctx, "SELECT count(*) FROM "+source, withCustomPlan(args)...).Scan(&total); err != nil {
+	if err := store.db.QueryRow(ctx, "SELECT count(*) FROM "+countedSource, withCustomPlan(args)...).Scan(&total); err != nil {
 		return nil, 0, fmt.Errorf("count %s: %w", t.name, err)
 	}
 	if page.Offset() >= total {
 		return nil, total, nil
 	}
-	if filter.Search != "" && total <= maxSortedMatchCount {
+	if filter.Search != "" && total < maxSortedMatchCount {
 		// OFFSET 0 keeps the planner, which cannot estimate a prefix search, on the search index.
 		source = "(SELECT * FROM " + source + " OFFSET 0) AS matches"
 	}

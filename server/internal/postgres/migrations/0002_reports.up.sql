@@ -31,7 +31,8 @@ CREATE TABLE reports (
 -- Covers the inbox's filters, so that paging and counting read no table rows.
 CREATE INDEX reports_inbox_index ON reports (received_at, id) INCLUDE (inbox, kind, review_status);
 CREATE INDEX reports_filter_index ON reports (inbox, review_status, kind);
-CREATE INDEX reports_assignee_index ON reports (assignee_id, received_at) WHERE assignee_id IS NOT NULL;
+CREATE INDEX reports_assignee_index ON reports (assignee_id, received_at, id) INCLUDE (inbox, kind, review_status)
+    WHERE assignee_id IS NOT NULL;
 CREATE INDEX reports_search_index ON reports USING gin (search_terms);
 
 -- Changes after receipt. The first entry of a status history is reports.received_at.
