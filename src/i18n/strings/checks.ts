@@ -40,7 +40,7 @@ export const checks = {
   fine: { sr: 'Новчана казна', en: 'Fine' },
   penaltyPoints: { sr: 'Казнени бодови', en: 'Penalty points' },
   finesTitle: { sr: 'Новчане казне и уплате', en: 'Fines and payments' },
-  finesHint: { sr: 'Провјерите дуг путем SMS-а', en: 'Check what you owe by SMS' },
+  finesHint: { sr: 'Провјерите дуг СМС-ом', en: 'Check what you owe by SMS' },
 
   documentTitle: { sr: 'Провјера исправе', en: 'Document check' },
   documentHeading: { sr: 'Да ли је неважећа?', en: 'Is it declared invalid?' },

@@ -16,7 +16,7 @@ export const notices = {
   ageRange: { sr: '{{min}}–{{max}} год.', en: 'Age {{min}}–{{max}}' },
   ageUnderOne: { sr: 'Мање од годину дана', en: 'Under one year old' },
   photo: { sr: 'Фотографија: {{name}}', en: 'Photo of {{name}}' },
-  lastSeen: { sr: 'Посљедње виђење', en: 'Last seen' },
+  lastSeen: { sr: 'Посљедњи пут виђен(а)', en: 'Last seen' },
   description: { sr: 'Опис', en: 'Description' },
   birthYear: { sr: 'Година рођења', en: 'Year of birth' },
   issuedAt: { sr: 'Датум објаве', en: 'Date of notice' },

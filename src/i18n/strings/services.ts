@@ -34,10 +34,10 @@ export const services = {
   },
   smsEmpty: { sr: 'Тренутно нема СМС услуга', en: 'No SMS services right now' },
   smsEmptyHint: {
-    sr: 'Биће приказане овдје када постану доступне.',
+    sr: 'Појавиће се овдје када постану доступне.',
     en: 'They will appear here when they become available.',
   },
-  cannotSendSms: { sr: 'Овај уређај не може да шаље СМС', en: 'This device cannot send SMS' },
+  cannotSendSms: { sr: 'Овај уређај не може слати СМС', en: 'This device cannot send SMS' },
   cannotSendSmsHint: {
     sr: 'Пошаљите ову поруку на овај број са телефона.',
     en: 'Send this message to this number from a phone.',

@@ -5,7 +5,7 @@ export const settings = {
     sr: 'Подешавање није сачувано. Ослободите простор на телефону.',
     en: 'The setting was not saved. Free some space on this phone.',
   },
-  notifications: { sr: 'Обавјештења', en: 'Notifications' },
+  notifications: { sr: 'Обавјештења о новим објавама', en: 'Notifications' },
   notificationsHint: {
     sr: 'Нове објаве стижу док је апликација отворена и када је поново отворите. Док је затворена, обавјештења не стижу.',
     en: 'New items arrive while the app is open and when you open it again. Nothing arrives while it is closed.',
@@ -34,14 +34,14 @@ export const settings = {
   aboutHint: { sr: 'Приватност и верзија', en: 'Privacy and version' },
   version: { sr: 'Верзија {{version}}', en: 'Version {{version}}' },
   privacy: { sr: 'Ваша приватност', en: 'Your privacy' },
-  accountTitle: { sr: 'Без налога', en: 'No account' },
+  accountTitle: { sr: 'Без регистрације', en: 'No account' },
   accountText: {
-    sr: 'Не пријављујете се, а апликација нема огласе ни аналитику. Насумична ознака инсталације и ваша мрежна адреса служе само за ограничавање броја захтјева и сервер их не записује.',
+    sr: 'Кориснички налог није потребан, а апликација нема огласа ни аналитике. Насумична ознака инсталације и ваша мрежна адреса служе само за ограничавање броја захтјева и сервер их не записује.',
     en: 'You do not sign in, and the app has no advertising or analytics. A random install id and your network address are used only to limit requests, and the server does not record them.',
   },
   reportsTitle: { sr: 'Пријаве', en: 'Reports' },
   reportsText: {
-    sr: 'Полиција добија оно што упишете и приложите. Без контакт података пријава је анонимна. Нацрти и историја остају на овом телефону док их не обришете.',
+    sr: 'Полиција добија оно што упишете и приложите. Без података за контакт пријава је анонимна. Нацрти и историја остају на овом телефону док их не обришете.',
     en: 'The police receive what you write and attach. Without contact details a report is anonymous. Drafts and history stay on this phone until you delete them.',
   },
   photosTitle: { sr: 'Фотографије', en: 'Photos' },
@@ -51,7 +51,7 @@ export const settings = {
   },
   locationTitle: { sr: 'Локација и мапа', en: 'Location and map' },
   locationText: {
-    sr: 'Локација се шаље полицији само када то укључите у пријави. Мапу приказује Yandex, који види вашу мрежну адресу и приказано подручје, а на Android-у може и сам очитати локацију ако је дозвољена.',
+    sr: 'Локација се шаље полицији само када то укључите у пријави. Мапу приказује Yandex, који види вашу мрежну адресу и приказано подручје, а на Андроиду може и сам очитати локацију ако је дозвољена.',
     en: 'Your location is sent to the police only when you switch that on in a report. The map comes from Yandex, which sees your network address and the area shown, and on Android may read your location itself if it is allowed.',
   },
   checksTitle: { sr: 'Провјере', en: 'Checks' },

@@ -6,13 +6,13 @@ export const units = {
   station: { sr: 'Полицијска станица', en: 'Police station' },
   map: { sr: 'Мапа', en: 'Map' },
   list: { sr: 'Листа', en: 'List' },
-  search: { sr: 'Претражите по називу или мјесту', en: 'Search by name or town' },
+  search: { sr: 'Претражите назив или мјесто', en: 'Search by name or town' },
   emptyTitle: { sr: 'Листа је празна', en: 'No units are listed yet' },
   emptyHint: {
-    sr: 'За хитну помоћ отворите картицу Хитно.',
+    sr: 'Ако вам треба помоћ, отворите картицу „Хитно“.',
     en: 'For urgent help, open the Emergency tab.',
   },
-  nearestFirst: { sr: 'Прво најближе', en: 'See the nearest first' },
+  nearestFirst: { sr: 'Пронађите најближу', en: 'See the nearest first' },
   nearestFirstHint: {
     sr: 'Удаљеност се рачуна на овом телефону',
     en: 'Distances are worked out on this phone',
