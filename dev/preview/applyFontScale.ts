@@ -1,8 +1,18 @@
-import { getMaxFontScale, TAB_LABEL_MAX_FONT_SCALE } from '../../src/theme/typography';
+import {
+  getMaxFontScale,
+  SCREEN_TITLE_MAX_FONT_SCALE,
+  TAB_LABEL_MAX_FONT_SCALE,
+} from '../../src/theme/typography';
 
 // React Native for Web renders `Text` as an element with `dir`, and nested `Text` as a span.
-const TEXT_SELECTOR = '[dir="auto"], [dir="auto"] span, input, textarea';
-const TAB_SELECTOR = '[role="tablist"] *';
+const TEXT_SELECTOR = '[dir="auto"], [dir="auto"] span, input:not(dialog *), textarea';
+
+/** Mirrors the app's `maxFontSizeMultiplier` props, which React Native for Web drops. */
+function getElementMaxFontScale(element: Element, fontSize: number): number {
+  if (element.matches('[role="tablist"] *')) return TAB_LABEL_MAX_FONT_SCALE;
+  if (element.matches('[data-testid="screen-title"]')) return SCREEN_TITLE_MAX_FONT_SCALE;
+  return getMaxFontScale(fontSize);
+}
 
 function scaleText(fontScale: number) {
   // Without this class the computed values are the app's own. See preview.css.
@@ -13,9 +23,7 @@ function scaleText(fontScale: number) {
   });
 
   for (const { element, fontFamily, fontSize, lineHeight } of measurements) {
-    const maxScale = element.matches(TAB_SELECTOR)
-      ? TAB_LABEL_MAX_FONT_SCALE
-      : getMaxFontScale(parseFloat(fontSize));
+    const maxScale = getElementMaxFontScale(element, parseFloat(fontSize));
     const scale = fontFamily.includes('Ionicons') ? 1 : Math.min(fontScale, maxScale);
     element.dataset.scaledText = '';
     element.style.setProperty('--font-size', `calc(${fontSize} * ${scale})`);

@@ -2,8 +2,6 @@
 @import '@fontsource/roboto/500.css';
 @import '@fontsource/roboto/600.css';
 @import '@fontsource/roboto/700.css';
-@import '@fontsource/roboto-mono/400.css';
-@import '@fontsource/roboto-mono/700.css';
 
 @font-face {
   font-family: Ionicons;

@@ -7,6 +7,7 @@ import { applyFontScale } from './applyFontScale';
 import { PhoneFrame } from './components/PhoneFrame';
 import { createBrowserDevice } from './device/createBrowserDevice';
 import { previewOptions } from './previewOptions';
+import { SimulatedCrashError } from './SimulatedCrashError';
 
 const MAX_PHONE_WIDTH_PX = 600;
 
@@ -23,7 +24,13 @@ if (previewOptions.fontScale !== 1) {
   applyFontScale(previewOptions.fontScale);
 }
 
-createRoot(rootElement).render(
+function logCaughtError(error: unknown) {
+  if (!(error instanceof SimulatedCrashError)) {
+    console.error(error);
+  }
+}
+
+createRoot(rootElement, { onCaughtError: logCaughtError }).render(
   window.innerWidth > MAX_PHONE_WIDTH_PX ? (
     <PhoneFrame />
   ) : (

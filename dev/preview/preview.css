@@ -27,6 +27,11 @@ textarea:focus {
   outline: none;
 }
 
+/* A multiline input on a phone grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
 .font-scaled [data-scaled-text] {
   font-size: var(--font-size) !important;
   line-height: var(--line-height) !important;
@@ -80,6 +85,7 @@ div.banner {
 }
 
 .map {
+  isolation: isolate;
   position: absolute;
   inset: 0;
   overflow: hidden;
@@ -114,7 +120,7 @@ div.banner {
 }
 
 .date-picker::backdrop {
-  background: rgb(15 23 42 / 55%);
+  background: light-dark(rgb(15 23 42 / 62%), rgb(0 0 0 / 70%));
 }
 
 .date-picker label {

@@ -6,6 +6,7 @@ export const previewOptions = {
   areLinksUnavailable: parameters.get('links') === 'unavailable',
   isGalleryDenied: parameters.get('gallery') === 'denied',
   isMapUnavailable: parameters.get('map') === 'unavailable',
+  isMapCrashing: parameters.get('map') === 'crash',
   areNotificationsDenied: parameters.get('notifications') === 'denied',
   usesSamplePush: parameters.get('push') === 'sample',
   fontScale: Number(parameters.get('fontScale')) || 1,

@@ -30,7 +30,11 @@ export function BottomSheet({ title, explanation, onClose, footer, children }: B
           onAccessibilityEscape={onClose}
           style={[styles.sheet, { paddingBottom: insets.bottom + spacing.lg }]}
         >
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
             <AppText role="heading" variant="subtitle" align="center">
               {title}
             </AppText>

@@ -1,4 +1,5 @@
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { useIsLargeText } from '../hooks/useTextWidth';
 import {
   MIN_CONTROL_HEIGHT,
   MIN_TOUCH_SIZE,
@@ -20,7 +21,7 @@ const VARIANTS = {
   disabled: { background: 'neutralTint', foreground: 'neutral' },
 } satisfies Record<string, { background: ColorName; foreground: ColorName }>;
 
-interface ButtonProps {
+export interface ButtonProps {
   label: string;
   onPress: () => void;
   variant?: Exclude<keyof typeof VARIANTS, 'disabled'>;
@@ -36,6 +37,8 @@ interface ButtonProps {
 export function Button(props: ButtonProps) {
   const { label, onPress, variant = 'primary', icon, isBusy, isDisabled, isCompact, style } = props;
   const { colors } = useTheme();
+  // Large text wraps, which would leave the icon alone at the edge.
+  const hasIconRoom = !useIsLargeText() || isCompact;
   const { background, foreground } = VARIANTS[isDisabled ? 'disabled' : variant];
   return (
     <Touchable
@@ -51,7 +54,7 @@ export function Button(props: ButtonProps) {
       ]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[foreground]} />}
-      {!isBusy && icon && <Icon name={icon} size={20} color={foreground} />}
+      {!isBusy && hasIconRoom && icon && <Icon name={icon} size={20} color={foreground} />}
       <AppText
         variant={isCompact ? 'labelStrong' : 'button'}
         color={foreground}

@@ -40,7 +40,12 @@ function CheckFailure({ error, notFound, onRetry }: CheckFailureProps) {
         <Outcome
           {...describeRequestError(error, t)}
           tone={error.kind === 'rate_limited' ? 'warning' : 'neutral'}
-          action={{ label: t('common.retry'), icon: 'refresh', onPress: onRetry }}
+          action={{
+            label: t('common.retry'),
+            icon: 'refresh',
+            variant: 'secondary',
+            onPress: onRetry,
+          }}
         />
       )}
     </View>

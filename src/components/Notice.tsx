@@ -1,11 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../hooks/useAnnouncement';
-import { useIsLargeText } from '../hooks/useTextWidth';
+import { useIsLargeText, useTextWidth } from '../hooks/useTextWidth';
 import { radius, spacing, useTheme, type Tone } from '../theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
+
+const MIN_ICON_AND_ACTION_WIDTH = 350;
 
 interface NoticeProps {
   tone: Tone;
@@ -20,21 +22,25 @@ interface NoticeProps {
   onPress?: () => void;
 }
 
+/** The icon gives its width to the text when that is scarce, so that long words stay whole. */
 export function Notice({ tone, icon, title, text, isAlert, action, onPress }: NoticeProps) {
   const { colors } = useTheme();
   const isLargeText = useIsLargeText();
+  const isNarrow = useTextWidth() < MIN_ICON_AND_ACTION_WIDTH;
+  const hasIcon = action ? !isNarrow : !isLargeText;
   const spokenText = [title, text].filter(Boolean).join(' ');
   useAnnouncement(isAlert ? spokenText : undefined);
 
+  const isStacked = isLargeText && !!action;
   const style = [
     styles.notice,
-    isLargeText && styles.stacked,
+    isStacked && styles.stacked,
     { backgroundColor: colors[`${tone}Tint`] },
   ];
   const content = (
     <>
-      <Icon name={icon} size={title ? 22 : 18} color={tone} />
-      <View style={!isLargeText && styles.text}>
+      {hasIcon && <Icon name={icon} size={title ? 22 : 18} color={tone} />}
+      <View style={!isStacked && styles.text}>
         {!!title && (
           <AppText variant="labelStrong" color={tone}>
             {title}
@@ -45,7 +51,7 @@ export function Notice({ tone, icon, title, text, isAlert, action, onPress }: No
         </AppText>
       </View>
       {action && <Button isCompact label={action.label} onPress={action.onPress} />}
-      {onPress && !isLargeText && <Icon name="chevron-forward" size={18} color={tone} />}
+      {onPress && <Icon name="chevron-forward" size={18} color={tone} />}
     </>
   );
   return onPress ? (

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useIsLargeText } from '../hooks/useTextWidth';
 import { GUTTER, spacing, type Tone } from '../theme';
 import { AppText } from './AppText';
-import { Button } from './Button';
+import { Button, type ButtonProps } from './Button';
 import type { IconName } from './Icon';
 import { IconBadge } from './IconBadge';
 
@@ -12,7 +13,7 @@ export interface OutcomeProps {
   tone?: Tone;
   title: string;
   explanation?: string | null;
-  action?: { label: string; icon?: IconName; onPress: () => void };
+  action?: Omit<ButtonProps, 'style'>;
   /** A result that the user asked for has a larger title than an empty or error state. */
   isResult?: boolean;
 }
@@ -20,10 +21,11 @@ export interface OutcomeProps {
 /** The one layout of empty, error, not-found and success states. */
 export function Outcome(props: OutcomeProps) {
   const { icon, tone = 'neutral', title, explanation, action, isResult } = props;
+  const isLargeText = useIsLargeText();
   useAnnouncement(title);
   return (
-    <View style={styles.outcome}>
-      <IconBadge icon={icon} tone={tone} size={96} isRound />
+    <View style={[styles.outcome, isLargeText && styles.dense]}>
+      <IconBadge icon={icon} tone={tone} size={isLargeText ? 64 : 96} isRound />
       <AppText
         role="heading"
         variant={isResult ? 'title' : 'subtitle'}
@@ -45,7 +47,11 @@ export function Outcome(props: OutcomeProps) {
 /** An `Outcome` that fills the rest of the screen, and scrolls when it does not fit. */
 export function FullOutcome({ children, ...outcome }: OutcomeProps & { children?: ReactNode }) {
   return (
-    <ScrollView contentContainerStyle={styles.fullContent} keyboardShouldPersistTaps="handled">
+    <ScrollView
+      tabIndex={0}
+      contentContainerStyle={styles.fullContent}
+      keyboardShouldPersistTaps="handled"
+    >
       <Outcome {...outcome} />
       {children}
     </ScrollView>
@@ -60,6 +66,7 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.lg,
     paddingHorizontal: spacing.sm,
   },
+  dense: { paddingTop: spacing.sm, paddingHorizontal: 0 },
   title: { marginTop: spacing.sm },
   action: { marginTop: spacing.md, minWidth: 160, maxWidth: '100%' },
   fullContent: {

@@ -80,5 +80,11 @@ export function PhotoViewer({ url, label, onClose }: PhotoViewerProps) {
 const useStyles = createStyles(colors => ({
   viewer: { flex: 1, justifyContent: 'center', backgroundColor: colors.photoBackground },
   failure: { alignItems: 'center', gap: spacing.md },
-  close: { position: 'absolute', right: GUTTER, zIndex: 100 },
+  close: {
+    position: 'absolute',
+    right: GUTTER,
+    zIndex: 100,
+    borderWidth: 1,
+    borderColor: colors.onDarkTint,
+  },
 }));

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { RequestError } from '../api/requestError';
 import { useDateFormatter } from '../hooks/useDateFormatter';
+import { usePullToRefresh } from '../hooks/usePullToRefresh';
 import { useDeviceState } from '../hooks/useRuntime';
 import { GUTTER, spacing } from '../theme';
 import { describeRequestError } from './describeRequestError';
@@ -20,12 +21,17 @@ export interface QueryState<Data> {
   refetch: () => Promise<unknown>;
 }
 
+interface EmptyState extends OutcomeProps {
+  /** Adds a Refresh action, since an empty state has no list to pull. */
+  isRefreshable?: boolean;
+}
+
 interface QueryContentProps<Data> {
   query: QueryState<Data>;
   /** `Skeleton` blocks shaped like the content. */
   skeleton: ReactNode;
   /** Returns the empty state when `data` has nothing to show. */
-  getEmptyState?: (data: Data) => OutcomeProps | false;
+  getEmptyState?: (data: Data) => EmptyState | false;
   children: (data: Data) => ReactNode;
 }
 
@@ -41,6 +47,20 @@ function OfflineBanner({ updatedAt }: { updatedAt: number }) {
       <Notice tone="warning" icon="cloud-offline" text={text} />
     </View>
   );
+}
+
+function EmptyOutcome(props: EmptyState & Pick<QueryState<unknown>, 'refetch'>) {
+  const { isRefreshable, refetch, ...outcome } = props;
+  const { t } = useTranslation();
+  const { refreshing, onRefresh } = usePullToRefresh(refetch);
+  const refreshAction = {
+    label: t('common.refresh'),
+    icon: 'refresh',
+    variant: 'secondary',
+    isBusy: refreshing,
+    onPress: onRefresh,
+  } as const;
+  return <FullOutcome {...outcome} action={isRefreshable ? refreshAction : outcome.action} />;
 }
 
 /** Renders the loading, error, empty and stale states of a server read, and fills its parent. */
@@ -65,7 +85,7 @@ export function QueryContent<Data>(props: QueryContentProps<Data>) {
   return (
     <View style={styles.content}>
       {(!isOnline || query.isRefetchError) && <OfflineBanner updatedAt={query.dataUpdatedAt} />}
-      {emptyState ? <FullOutcome {...emptyState} /> : children(query.data)}
+      {emptyState ? <EmptyOutcome {...emptyState} refetch={query.refetch} /> : children(query.data)}
     </View>
   );
 }

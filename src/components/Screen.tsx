@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, StatusBar, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createStyles, GUTTER, spacing, useTheme } from '../theme';
+import { createStyles, GUTTER, SCREEN_TITLE_MAX_FONT_SCALE, spacing, useTheme } from '../theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
@@ -49,7 +49,13 @@ export function Screen({ title, isTab = false, headerAction, footer, children }:
               onPress={() => navigation.goBack()}
             />
           )}
-          <AppText role="heading" variant={isTab ? 'title' : 'heading'} style={styles.title}>
+          <AppText
+            role="heading"
+            testID="screen-title"
+            maxFontSizeMultiplier={SCREEN_TITLE_MAX_FONT_SCALE}
+            variant={isTab ? 'title' : 'heading'}
+            style={styles.title}
+          >
             {title}
           </AppText>
           {headerAction}

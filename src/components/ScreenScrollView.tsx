@@ -43,6 +43,7 @@ export function ScreenScrollView({ pullToRefresh, children }: ScreenScrollViewPr
     <RevealViewContext value={revealView}>
       <ScrollView
         ref={scrollViewRef}
+        tabIndex={0}
         keyboardShouldPersistTaps="handled"
         scrollEventThrottle={32}
         refreshControl={pullToRefresh && <RefreshControl {...pullToRefresh} />}

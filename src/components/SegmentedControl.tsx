@@ -14,7 +14,7 @@ export function SegmentedControl<Value extends string>(props: SegmentedControlPr
   const styles = useStyles();
   const isLargeText = useIsLargeText();
   return (
-    <View role="radiogroup" style={[styles.track, !isLargeText && styles.row]}>
+    <View role="radiogroup" style={[styles.track, isLargeText && styles.wrapping]}>
       {props.options.map(({ value, label }) => {
         const isSelected = value === props.value;
         return (
@@ -37,9 +37,20 @@ export function SegmentedControl<Value extends string>(props: SegmentedControlPr
 }
 
 const useStyles = createStyles(colors => ({
-  track: { padding: 2, borderRadius: radius.button, backgroundColor: colors.segmentTrack },
-  row: { flexDirection: 'row' },
-  segment: { justifyContent: 'center', padding: spacing.xs, borderRadius: radius.input },
-  equal: { flex: 1 },
+  track: {
+    flexDirection: 'row',
+    padding: 2,
+    borderRadius: radius.button,
+    backgroundColor: colors.segmentTrack,
+  },
+  wrapping: { flexWrap: 'wrap' },
+  segment: {
+    flexGrow: 1,
+    maxWidth: '100%',
+    justifyContent: 'center',
+    padding: spacing.xs,
+    borderRadius: radius.input,
+  },
+  equal: { flexBasis: 0 },
   selected: { backgroundColor: colors.selectedSegment, boxShadow: `0 1px 3px ${colors.shadow}` },
 }));

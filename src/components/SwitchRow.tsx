@@ -34,7 +34,7 @@ export function SwitchRow({ label, hint, value, onChange, ref }: SwitchRowProps)
         )}
       </View>
       <View style={[styles.track, value && styles.trackOn]}>
-        <View style={styles.thumb} />
+        <View style={[styles.thumb, value && styles.thumbOn]} />
       </View>
     </Touchable>
   );
@@ -43,7 +43,8 @@ export function SwitchRow({ label, hint, value, onChange, ref }: SwitchRowProps)
 const useStyles = createStyles(colors => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   text: { flex: 1 },
-  track: { width: 48, padding: 3, borderRadius: radius.pill, backgroundColor: colors.inputBorder },
+  track: { width: 48, padding: 3, borderRadius: radius.pill, backgroundColor: colors.switchTrack },
   trackOn: { alignItems: 'flex-end', backgroundColor: colors.primary },
-  thumb: { width: 22, height: 22, borderRadius: radius.pill, backgroundColor: colors.surface },
+  thumb: { width: 22, height: 22, borderRadius: radius.pill, backgroundColor: colors.onDark },
+  thumbOn: { backgroundColor: colors.onPrimary },
 }));

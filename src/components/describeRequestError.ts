@@ -4,7 +4,7 @@ import type { IconName } from './Icon';
 
 const PRESENTATIONS = {
   offline: { icon: 'cloud-offline', key: 'offline' },
-  unreachable: { icon: 'server', key: 'unreachable' },
+  unreachable: { icon: 'warning', key: 'unreachable' },
   timeout: { icon: 'time', key: 'timeout' },
   rate_limited: { icon: 'hourglass', key: 'rateLimited' },
   not_found: { icon: 'search', key: 'notFound' },

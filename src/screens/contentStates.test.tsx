@@ -19,7 +19,7 @@ describe.each([
     route: 'GET /media-contacts',
     item: buildMediaContact(),
     itemText: 'Spokesperson',
-    emptyText: 'No media contacts yet.',
+    emptyText: 'No media contacts yet',
   },
   {
     name: 'Wanted notices',
@@ -35,7 +35,7 @@ describe.each([
     route: 'GET /faq',
     item: buildFaqItem(),
     itemText: 'Can I report anonymously?',
-    emptyText: 'No questions yet.',
+    emptyText: 'No questions yet',
   },
 ])('$name', ({ openScreen, route, item, itemText, emptyText }) => {
   const listReply = { body: { items: [item], has_more: false } };

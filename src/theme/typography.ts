@@ -22,10 +22,19 @@ export type TextVariant = keyof typeof typography;
 /** Four labels share one row, so they grow least. */
 export const TAB_LABEL_MAX_FONT_SCALE = 1.15;
 
-/** Text that is already large grows less, so that a long word still fits a 320-point screen. */
+/** The header is pinned, so its title leaves room for the content and the keyboard. */
+export const SCREEN_TITLE_MAX_FONT_SCALE = 1.3;
+
+/**
+ * Text that is already large grows less, so that a long word still fits a 320-point screen. At its
+ * limit, each size is still larger than the body text.
+ */
 export function getMaxFontScale(fontSize: number): number {
-  if (fontSize >= typography.subtitle.fontSize) {
+  if (fontSize >= typography.title.fontSize) {
     return 1.3;
   }
-  return fontSize >= typography.heading.fontSize ? 1.7 : 2;
+  if (fontSize >= typography.subtitle.fontSize) {
+    return 1.6;
+  }
+  return fontSize >= typography.heading.fontSize ? 1.8 : 2;
 }

@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent } from 'react';
 import type { MapMarker, MapViewProps } from '../../../src/device/componentTypes';
 import mapPinUrl from '../../brand/mapPin.svg';
 import { previewOptions } from '../previewOptions';
+import { SimulatedCrashError } from '../SimulatedCrashError';
 import { SchematicMap } from './SchematicMap';
 
 /** Share of the map's width and height that the markers span. */
@@ -31,6 +32,9 @@ export function MapView(props: MapViewProps) {
   );
   useEffect(() => reportStatus(), []);
 
+  if (previewOptions.isMapCrashing) {
+    throw new SimulatedCrashError('URL parameter map is "crash"');
+  }
   if (previewOptions.isMapUnavailable) {
     return null;
   }

@@ -1,6 +1,6 @@
 import type { FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
-import { useTextWidth } from '../../hooks/useTextWidth';
+import { useIsLargeText, useTextWidth } from '../../hooks/useTextWidth';
 import { createStyles, radius, spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { Icon, type IconName } from '../Icon';
@@ -16,11 +16,12 @@ interface ChoiceFieldProps<Values extends FieldValues> extends FieldProps<Values
   options: (SelectOption & { icon: IconName })[];
 }
 
-/** A few options as cards that are all visible, placed on the screen's background. */
+/** A few options as cards on the screen's background: in two columns when they fill both. */
 export function ChoiceField<Values extends FieldValues>(props: ChoiceFieldProps<Values>) {
   const { label, hint, options } = props;
   const styles = useStyles();
-  const hasTwoColumns = useTextWidth() >= MIN_TWO_COLUMN_WIDTH;
+  const hasTwoColumns = useTextWidth() >= MIN_TWO_COLUMN_WIDTH && options.length % 2 === 0;
+  const hasIcons = !useIsLargeText();
   const field = useFormField<Values, string, View>(props);
   return (
     <FieldFrame ref={field.frameRef} label={label} hint={hint} errorMessage={field.errorMessage}>
@@ -35,13 +36,21 @@ export function ChoiceField<Values extends FieldValues>(props: ChoiceFieldProps<
               label={option.label}
               aria-checked={isSelected}
               onPress={() => field.setValue(option.value)}
-              style={[styles.card, hasTwoColumns && styles.half, isSelected && styles.selected]}
+              style={[
+                styles.card,
+                hasTwoColumns ? styles.half : styles.row,
+                isSelected && styles.selected,
+              ]}
             >
-              <View style={styles.icons}>
+              {hasIcons && (
                 <Icon name={option.icon} size={24} color={isSelected ? 'primary' : 'neutral'} />
+              )}
+              <AppText variant="bodyMedium" style={!hasTwoColumns && styles.rowLabel}>
+                {option.label}
+              </AppText>
+              <View style={hasTwoColumns && styles.cornerMark}>
                 <RadioMark isSelected={isSelected} />
               </View>
-              <AppText variant="bodyMedium">{option.label}</AppText>
             </Touchable>
           );
         })}
@@ -54,7 +63,6 @@ const useStyles = createStyles(colors => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm + 2 },
   card: {
     flexGrow: 1,
-    flexBasis: '100%',
     gap: spacing.sm,
     padding: spacing.md,
     borderWidth: 2,
@@ -64,5 +72,7 @@ const useStyles = createStyles(colors => ({
   },
   half: { flexBasis: '40%' },
   selected: { borderColor: colors.primary },
-  icons: { flexDirection: 'row', justifyContent: 'space-between' },
+  row: { flexBasis: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  rowLabel: { flex: 1 },
+  cornerMark: { position: 'absolute', top: spacing.md, right: spacing.md },
 }));

@@ -1,7 +1,7 @@
 import type { Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, type View } from 'react-native';
-import { spacing } from '../../theme';
+import { MIN_CONTROL_HEIGHT, spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { Icon, type IconName } from '../Icon';
 import { IconButton } from '../IconButton';
@@ -61,7 +61,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm + 2,
-    paddingVertical: spacing.md + 2,
+    minHeight: MIN_CONTROL_HEIGHT - 2,
+    paddingVertical: spacing.xs,
   },
   value: { flex: 1 },
   clear: { marginHorizontal: -spacing.sm - 2 },

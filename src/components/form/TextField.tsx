@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { TextInput, View, type TextInputProps } from 'react-native';
+import { useIsLargeText } from '../../hooks/useTextWidth';
 import {
   createStyles,
   getMaxFontScale,
@@ -51,6 +52,7 @@ export function TextField<Values extends FieldValues>(props: TextFieldProps<Valu
   const { label, hint, type = 'text', icon, placeholder, counterLimit, returnKey } = props;
   const styles = useStyles();
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const [isFocused, setIsFocused] = useState(false);
   const field = useFormField<Values, string, TextInput>(props);
   const value = field.value ?? '';
@@ -95,7 +97,7 @@ export function TextField<Values extends FieldValues>(props: TextFieldProps<Valu
           style={[
             styles.input,
             type === 'multiline' && styles.multiline,
-            type === 'identifier' && styles.identifier,
+            type === 'identifier' && !isLargeText && styles.identifier,
             isPlate && styles.plate,
           ]}
           {...INPUT_PROPS[type]}

@@ -14,5 +14,4 @@ export const liveView = {
     en: 'The camera is not answering. Last picture received at {{time}}.',
   },
   emptyTitle: { sr: 'Нема укључених камера', en: 'No camera is available' },
-  emptyHint: { sr: 'Погледајте поново касније.', en: 'Look again later.' },
 };

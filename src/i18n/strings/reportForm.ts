@@ -1,5 +1,6 @@
 export const reportForm = {
   crimeTitle: { sr: 'Пријава кривичног дјела', en: 'Report a crime' },
+  informationTitle: { sr: 'Пријава сазнања', en: 'Report information' },
   corruptionTitle: { sr: 'Пријава корупције', en: 'Report corruption' },
   feedbackTitle: { sr: 'Похвале и притужбе', en: 'Praise and complaints' },
   submitReport: { sr: 'Пошаљите пријаву', en: 'Submit report' },
@@ -17,6 +18,14 @@ export const reportForm = {
   },
 
   description: { sr: 'Шта се догодило?', en: 'What happened?' },
+  crimePlaceholder: {
+    sr: 'Опишите шта сте видјели, особе и возила',
+    en: 'Describe what you saw, and any people or vehicles',
+  },
+  corruptionPlaceholder: {
+    sr: 'Опишите ко је учествовао и како сте сазнали',
+    en: 'Describe who was involved, and how you know',
+  },
   minLength_one: { sr: 'Најмање {{count}} знак', en: 'At least {{count}} character' },
   minLength_few: { sr: 'Најмање {{count}} знака', en: 'At least {{count}} characters' },
   minLength_other: { sr: 'Најмање {{count}} знакова', en: 'At least {{count}} characters' },
@@ -29,7 +38,7 @@ export const reportForm = {
   },
   unit: { sr: 'Управа или станица (необавезно)', en: 'Police unit (optional)' },
   unitsUnavailable: {
-    sr: 'Списак станица није доступан. Наведите станицу у поруци.',
+    sr: 'Листа станица није доступна. Наведите станицу у поруци.',
     en: 'The list of units is not available. Name the unit in your message.',
   },
   linkedNotice: { sr: 'Информација о потрази', en: 'Information about a wanted notice' },
@@ -39,7 +48,7 @@ export const reportForm = {
   placePlaceholder: { sr: 'Улица или мјесто', en: 'Street or place' },
   eventTime: { sr: 'Када?', en: 'When?' },
   useLocation: { sr: 'Користи моју локацију', en: 'Use my location' },
-  locationOff: { sr: 'Шаље гдје је овај телефон сада', en: 'Sends where this phone is now' },
+  locationOff: { sr: 'Шаље тренутну локацију телефона', en: 'Sends where this phone is now' },
   locationOn: { sr: 'Шаље се {{position}}', en: 'Sends {{position}}' },
   locating: { sr: 'Одређивање локације…', en: 'Finding your location…' },
   locationPending: {

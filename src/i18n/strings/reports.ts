@@ -5,6 +5,7 @@ export const reports = {
     sr: 'Овдје ћете видјети своје нацрте, послате пријаве и одговоре полиције.',
     en: 'Your drafts, sent reports and replies from the police will appear here.',
   },
+  chooseService: { sr: 'Изаберите услугу', en: 'Choose a service' },
   unreadable: {
     sr: 'Неке сачуване пријаве се не могу отворити. Нису обрисане: ажурирајте или поново покрените апликацију.',
     en: 'Some saved reports cannot be opened. They were not deleted: update or restart the app.',
@@ -33,7 +34,7 @@ export const reports = {
   status_received: { sr: 'Примљено', en: 'Received' },
   status_in_review: { sr: 'У обради', en: 'In review' },
   status_closed: { sr: 'Затворено', en: 'Closed' },
-  status_new_reply: { sr: 'Нов одговор', en: 'New reply' },
+  status_new_reply: { sr: 'Нови одговор', en: 'New reply' },
   status_unsent_reply: { sr: 'Непослат одговор', en: 'Unsent reply' },
 
   sendingTitle: { sr: 'Слање пријаве', en: 'Sending your report' },
@@ -64,7 +65,7 @@ export const reports = {
   editedVersion: { sr: 'Ваша измијењена верзија', en: 'Your edited version' },
   queuedTitle: { sr: 'Пријава је на чекању', en: 'Report queued' },
   queuedHint: {
-    sr: 'Полиција је још нема. Сачувана је на овом телефону и шаље се када је апликација отворена и на мрежи.',
+    sr: 'Полиција је још није примила. Сачувана је на овом телефону и шаље се када је апликација отворена и на мрежи.',
     en: 'The police do not have it yet. It is saved on this phone and is sent when the app is open and online.',
   },
   queuedUnconfirmedHint: {
@@ -72,7 +73,7 @@ export const reports = {
     en: 'The police have not confirmed it yet. It is saved on this phone and is sent again when the app is open and online.',
   },
   rateLimitedHint: {
-    sr: 'Полиција је још нема. Сачувана је и шаље се послије {{time}}, када је апликација отворена.',
+    sr: 'Полиција је још није примила. Сачувана је и шаље се послије {{time}}, када је апликација отворена.',
     en: 'The police do not have it yet. It is saved, and is sent after {{time}} when the app is open.',
   },
   unconfirmedTitle: { sr: 'Пријем није потврђен', en: 'Delivery not confirmed' },
@@ -91,7 +92,7 @@ export const reports = {
     en: 'The police have not confirmed your queued report yet. It is sent again while the app is open and online.',
   },
   queuedNotice: {
-    sr: 'Полиција још нема вашу пријаву на чекању. Шаље се док је апликација отворена и на мрежи.',
+    sr: 'Полиција још није примила пријаву на чекању. Шаље се док је апликација отворена и на мрежи.',
     en: 'The police do not have your queued report yet. It is sent while the app is open and online.',
   },
 
@@ -113,7 +114,7 @@ export const reports = {
     en: 'It was not sent to the police. This cannot be undone.',
   },
   deleteAttempted: {
-    sr: 'Слање је већ покушано, па је полиција можда има. Брисањем је не повлачите.',
+    sr: 'Слање је већ покушано, па ју је полиција можда примила. Брисањем је не повлачите.',
     en: 'Sending was already tried, so the police may have it. Deleting does not withdraw it.',
   },
   deleteSent: {
@@ -136,7 +137,7 @@ export const reports = {
   yes: { sr: 'Да', en: 'Yes' },
   no: { sr: 'Не', en: 'No' },
 
-  progress: { sr: 'Ток', en: 'Progress' },
+  progress: { sr: 'Ток обраде', en: 'Progress' },
   stepPending: { sr: 'још није', en: 'not yet' },
   messages: { sr: 'Поруке', en: 'Messages' },
   noMessages: {
@@ -161,7 +162,7 @@ export const reports = {
 
   home_failed: { sr: 'Слање пријаве није успјело', en: 'Sending a report failed' },
   home_failedHint: { sr: 'Отворите је и покушајте поново.', en: 'Open it to try again.' },
-  home_new_reply: { sr: 'Нов одговор полиције', en: 'New reply from the police' },
+  home_new_reply: { sr: 'Нови одговор полиције', en: 'New reply from the police' },
   home_new_replyHint: {
     sr: 'Отворите пријаву да га прочитате.',
     en: 'Open your report to read it.',

@@ -2,11 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
+import { useIsLargeText } from '../../hooks/useTextWidth';
 import { createStyles, radius, spacing } from '../../theme';
 
 export function SpeedCard({ speedKmh, limitKmh }: { speedKmh: number; limitKmh: number }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
     <Card style={styles.card}>
       <View accessible>
@@ -20,7 +22,7 @@ export function SpeedCard({ speedKmh, limitKmh }: { speedKmh: number; limitKmh: 
           </AppText>
         </View>
       </View>
-      <View accessible style={styles.limit}>
+      <View accessible style={[styles.limit, isLargeText && styles.limitRow]}>
         <View style={styles.sign}>
           <AppText variant="title" color="signInk">
             {limitKmh}
@@ -43,6 +45,7 @@ const useStyles = createStyles(colors => ({
   },
   speed: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
   limit: { alignItems: 'center', gap: spacing.xs },
+  limitRow: { flexDirection: 'row', gap: spacing.sm },
   sign: {
     width: 76,
     height: 76,

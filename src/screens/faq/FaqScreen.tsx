@@ -26,8 +26,8 @@ export function FaqScreen({ navigation, route }: StackScreenProps<'Faq'>) {
   const noItemsState = {
     icon: 'help-circle',
     title: t('faq.empty'),
-    explanation: t('news.checkLater'),
-    action: { label: t('news.refresh'), icon: 'refresh', onPress: pullToRefresh.onRefresh },
+    explanation: t('common.checkLater'),
+    isRefreshable: true,
   } as const;
   const noMatchesState = {
     icon: 'search',

@@ -63,6 +63,7 @@ const useStyles = createStyles(colors => ({
   },
   overlap: { gap: spacing.md, marginTop: -SEARCH_OVERLAP, paddingHorizontal: GUTTER },
   search: {
-    boxShadow: `0 4px 14px ${colors.shadow}`,
+    // The ring shows in the dark theme, where a shadow does not.
+    boxShadow: `0 0 0 1px ${colors.onDarkTint}, 0 4px 14px ${colors.shadow}`,
   },
 }));

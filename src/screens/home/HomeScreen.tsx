@@ -11,6 +11,7 @@ import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useRegistry } from '../../hooks/useRegistry';
 import { useOverlay } from '../../hooks/useRuntime';
 import { createStyles, spacing, useTheme } from '../../theme';
+import { BannerFill } from './BannerFill';
 import { EmptyHome } from './EmptyHome';
 import { HomeBanner } from './HomeBanner';
 import type { HomeItem } from './homeItems';
@@ -34,7 +35,6 @@ export function HomeScreen() {
   const [typedText, setTypedText] = useState('');
   const searchText = useDeferredValue(typedText.trim());
   const items = useHomeItems(groups, searchText);
-  const [isScrolled, setIsScrolled] = useState(false);
   const listRef = useRef<FlashListRef<HomeItem>>(null);
   useScrollToTop(listRef);
 
@@ -49,9 +49,11 @@ export function HomeScreen() {
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <ScreenStatusBar isOnDark />
-      <HomeTopBar hasDivider={isScrolled} />
+      <HomeTopBar />
       <View style={styles.body}>
-        <View style={styles.overscroll} />
+        <View style={styles.overscroll}>
+          <BannerFill />
+        </View>
         <FlashList
           ref={listRef}
           data={isRestoring ? [] : items}
@@ -61,7 +63,6 @@ export function HomeScreen() {
           maintainVisibleContentPosition={{ disabled: true }}
           keyboardShouldPersistTaps="handled"
           onScrollBeginDrag={() => Keyboard.dismiss()}
-          onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > spacing.sm)}
           contentContainerStyle={styles.content}
           refreshControl={<RefreshControl tintColor={colors.onDark} {...pullToRefresh} />}
           ListHeaderComponent={
@@ -82,7 +83,6 @@ const useStyles = createStyles(colors => ({
     position: 'absolute',
     width: '100%',
     height: '40%',
-    backgroundColor: colors.bannerStart,
   },
   content: { flexGrow: 1, paddingBottom: spacing.md, backgroundColor: colors.background },
 }));

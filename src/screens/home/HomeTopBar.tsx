@@ -8,6 +8,7 @@ import { IconButton } from '../../components/IconButton';
 import { Logo } from '../../components/Logo';
 import { useDevice } from '../../hooks/useRuntime';
 import { createStyles, GUTTER, radius, spacing, typography } from '../../theme';
+import { BannerFill } from './BannerFill';
 import { estimateTextWidth } from './estimateTextWidth';
 
 /** The width of everything in the bar but its two texts: gutters, gaps, the logo and the icons. */
@@ -24,21 +25,15 @@ function useVisibleParts() {
   return { hasGraphics: freeWidth >= 0, hasAppName: freeWidth >= nameWidth };
 }
 
-/** `hasDivider` separates the bar from scrolled content, which is as dark as it in the dark theme. */
-export function HomeTopBar({ hasDivider }: { hasDivider: boolean }) {
+export function HomeTopBar() {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const { hasGraphics, hasAppName } = useVisibleParts();
   return (
-    <View
-      style={[
-        styles.bar,
-        hasDivider && styles.divided,
-        { paddingTop: insets.top + spacing.sm + 2 },
-      ]}
-    >
+    <View style={[styles.bar, { paddingTop: insets.top + spacing.sm + 2 }]}>
+      <BannerFill />
       <View style={styles.brand}>
         {hasGraphics && <Logo height={28} />}
         {hasAppName && (
@@ -73,11 +68,8 @@ const useStyles = createStyles(colors => ({
     gap: spacing.sm,
     paddingHorizontal: GUTTER,
     paddingBottom: spacing.sm + 2,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.transparent,
     backgroundColor: colors.bannerStart,
   },
-  divided: { borderBottomColor: colors.onDarkTint },
   brand: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm + 2 },
   emergency: { paddingHorizontal: spacing.md + 2, borderRadius: radius.pill },
 }));

@@ -57,7 +57,8 @@ export function LiveViewScreen() {
           items.length === 0 && {
             icon: 'videocam-off',
             title: t('liveView.emptyTitle'),
-            explanation: t('liveView.emptyHint'),
+            explanation: t('common.checkLater'),
+            isRefreshable: true,
           }
         }
       >

@@ -76,11 +76,7 @@ export function ArticleList({ category }: { category: ArticleCategory }) {
           icon: 'newspaper',
           title: t('news.empty'),
           explanation: t('news.emptyHint'),
-          action: {
-            label: t('news.refresh'),
-            icon: 'refresh',
-            onPress: () => void query.refetch(),
-          },
+          isRefreshable: true,
         }
       }
     >

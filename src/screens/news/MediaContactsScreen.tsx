@@ -83,8 +83,8 @@ export function MediaContactsScreen() {
           items.length === 0 && {
             icon: 'at',
             title: t('news.noContacts'),
-            explanation: t('news.checkLater'),
-            action: { label: t('news.refresh'), icon: 'refresh', onPress: pullToRefresh.onRefresh },
+            explanation: t('common.checkLater'),
+            isRefreshable: true,
           }
         }
       >

@@ -75,7 +75,7 @@ it.each([1, 2])('opens a report that names the notice at font scale %s', async f
 
   await pressControl('Report information');
 
-  expect(screen.getByRole('heading', { name: 'Report a crime' })).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'Report information' })).toBeOnTheScreen();
   expect(screen.getByText(/Petar Primjerić/)).toBeOnTheScreen();
 });
 

@@ -39,6 +39,7 @@ export function WantedNoticesScreen({ navigation, route }: StackScreenProps<'Wan
             icon: 'people',
             title: t('notices.empty'),
             explanation: t(`notices.emptyHint_${kind}`),
+            isRefreshable: true,
           }
         }
       >

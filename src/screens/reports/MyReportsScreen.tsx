@@ -7,6 +7,7 @@ import { Screen } from '../../components/Screen';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useReports } from '../../hooks/useReports';
 import { useOverlay, useRuntime } from '../../hooks/useRuntime';
+import type { StackScreenProps } from '../../navigation/types';
 import { refreshActiveReviews } from '../../reports/reportReview';
 import type { Report } from '../../stores/reportRecord';
 import { GUTTER, spacing } from '../../theme';
@@ -32,7 +33,7 @@ function ListNotices({ reports }: { reports: Report[] }) {
   );
 }
 
-export function MyReportsScreen() {
+export function MyReportsScreen({ navigation }: StackScreenProps<'MyReports'>) {
   const { t } = useTranslation();
   const runtime = useRuntime();
   const showToast = useOverlay(overlay => overlay.showToast);
@@ -52,6 +53,11 @@ export function MyReportsScreen() {
           icon="file-tray"
           title={t('reports.emptyTitle')}
           explanation={t('reports.emptyHint')}
+          action={{
+            label: t('reports.chooseService'),
+            variant: 'secondary',
+            onPress: () => navigation.popTo('Tabs', { screen: 'Home' }),
+          }}
         >
           <ListNotices reports={reports} />
         </FullOutcome>

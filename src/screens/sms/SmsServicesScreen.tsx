@@ -42,6 +42,7 @@ export function SmsServicesScreen({ route }: StackScreenProps<'SmsServices'>) {
             icon: 'chatbox-ellipses',
             title: t('services.smsEmpty'),
             explanation: t('services.smsEmptyHint'),
+            isRefreshable: true,
           }
         }
       >

@@ -84,6 +84,6 @@ const useStyles = createStyles(colors => ({
     borderRadius: radius.button,
     backgroundColor: colors.primaryTint,
   },
-  fullWidth: { flexBasis: '100%' },
+  fullWidth: { flexBasis: '100%', flexDirection: 'row', gap: spacing.sm },
   primary: { backgroundColor: colors.primary },
 }));

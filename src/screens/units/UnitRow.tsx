@@ -12,11 +12,12 @@ import type { ListedUnit } from './listUnits';
 
 interface UnitRowProps {
   unit: ListedUnit;
+  hasAddress?: boolean;
   hasCoordinates?: boolean;
   onPress: () => void;
 }
 
-export function UnitRow({ unit, hasCoordinates, onPress }: UnitRowProps) {
+export function UnitRow({ unit, hasAddress = true, hasCoordinates, onPress }: UnitRowProps) {
   const { t } = useTranslation();
   const { dialNumber } = useLinks();
   const language = useSettings(settings => settings.language);
@@ -29,9 +30,11 @@ export function UnitRow({ unit, hasCoordinates, onPress }: UnitRowProps) {
         style={styles.details}
       >
         <AppText variant="bodyStrong">{unit.name}</AppText>
-        <AppText variant="caption" color="textSecondary">
-          {unit.address}
-        </AppText>
+        {hasAddress && (
+          <AppText variant="caption" color="textSecondary">
+            {unit.address}
+          </AppText>
+        )}
         {hasCoordinates && (
           <AppText variant="caption" color="textSecondary">
             {formatCoordinates(unit)}

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import type { PoliceUnit } from '../../api/units';
 import { AppText } from '../../components/AppText';
 import { Notice } from '../../components/Notice';
+import { useIsLargeText } from '../../hooks/useTextWidth';
 import { createStyles, GUTTER, radius, spacing } from '../../theme';
 import type { ListedUnit } from './listUnits';
 import { UnitList } from './UnitList';
@@ -20,6 +21,8 @@ interface UnitsMapProps {
 export function UnitsMap({ units, selectedUnitId, onSelectUnit, onOpenUnit }: UnitsMapProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  // With large text, a full card would cover the selected marker.
+  const hasDetails = !useIsLargeText();
   const selectedUnit = units.find(unit => unit.id === selectedUnitId);
   const fallback = (
     <UnitList
@@ -46,7 +49,12 @@ export function UnitsMap({ units, selectedUnitId, onSelectUnit, onOpenUnit }: Un
     >
       <View style={styles.card}>
         {selectedUnit ? (
-          <UnitRow hasCoordinates unit={selectedUnit} onPress={() => onOpenUnit(selectedUnit)} />
+          <UnitRow
+            hasAddress={hasDetails}
+            hasCoordinates={hasDetails}
+            unit={selectedUnit}
+            onPress={() => onOpenUnit(selectedUnit)}
+          />
         ) : (
           <AppText variant="label" color="textSecondary" align="center" style={styles.hint}>
             {t('units.mapHint')}
@@ -67,7 +75,7 @@ const useStyles = createStyles(colors => ({
     bottom: spacing.xxl + spacing.md,
     borderRadius: radius.card,
     backgroundColor: colors.surface,
-    boxShadow: `0 4px 16px ${colors.shadow}`,
+    boxShadow: `0 0 0 1px ${colors.onDarkTint}, 0 4px 16px ${colors.shadow}`,
   },
   hint: { padding: spacing.md },
 }));

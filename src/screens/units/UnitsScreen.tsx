@@ -48,6 +48,7 @@ export function UnitsScreen({ navigation, route }: TabScreenProps<'Units'>) {
         icon: 'business' as const,
         title: t('units.emptyTitle'),
         explanation: t('units.emptyHint'),
+        isRefreshable: true,
       };
   const openUnit = (unit: PoliceUnit) => navigation.navigate('Unit', { unitId: unit.id });
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/Card';
-import { SelectField } from '../../../components/form/SelectField';
+import { ChoiceField } from '../../../components/form/ChoiceField';
 import { Notice } from '../../../components/Notice';
 import { useReportDraft } from '../../../hooks/useReportDraft';
 import type { StackScreenProps } from '../../../navigation/types';
@@ -11,7 +11,11 @@ import { EventCard } from './EventCard';
 import { ReportFormLayout } from './ReportFormLayout';
 import { ReportTextField } from './ReportTextField';
 
-const SUBJECTS = ['officer_conduct', 'procurement', 'other'] as const;
+const SUBJECTS = [
+  { value: 'officer_conduct', icon: 'person' },
+  { value: 'procurement', icon: 'briefcase' },
+  { value: 'other', icon: 'ellipsis-horizontal-circle' },
+] as const;
 
 function CorruptionReportForm({ localId }: { localId?: string }) {
   const { t } = useTranslation();
@@ -24,17 +28,22 @@ function CorruptionReportForm({ localId }: { localId?: string }) {
       minTextLength={DESCRIPTION_LIMITS.min}
     >
       <Notice tone="violet" icon="lock-closed" text={t('reportForm.internalAffairsOnly')} />
+      <ChoiceField
+        control={form.control}
+        name="subkind"
+        label={t('reportForm.subject')}
+        options={SUBJECTS.map(({ value, icon }) => ({
+          value,
+          icon,
+          label: t(`reports.subkind_${value}`),
+        }))}
+        validate={validateSubkind}
+      />
       <Card>
-        <SelectField
-          control={form.control}
-          name="subkind"
-          label={t('reportForm.subject')}
-          options={SUBJECTS.map(value => ({ value, label: t(`reports.subkind_${value}`) }))}
-          validate={validateSubkind}
-        />
         <ReportTextField
           form={form}
           label={t('reportForm.description')}
+          placeholder={t('reportForm.corruptionPlaceholder')}
           limits={DESCRIPTION_LIMITS}
         />
       </Card>

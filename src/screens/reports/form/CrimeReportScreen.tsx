@@ -1,3 +1,4 @@
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/Card';
 import { UrgentCallNotice } from '../../../components/UrgentCallNotice';
@@ -15,10 +16,11 @@ function CrimeReportForm(props: { localId?: string; linkedNoticeId?: string }) {
   const { t } = useTranslation();
   const draft = useReportDraft({ kind: 'crime', ...props });
   const { form } = draft;
+  const isLinked = !!useWatch({ control: form.control, name: 'linkedNoticeId' });
   return (
     <ReportFormLayout
       draft={draft}
-      title={t('reportForm.crimeTitle')}
+      title={t(isLinked ? 'reportForm.informationTitle' : 'reportForm.crimeTitle')}
       minTextLength={DESCRIPTION_LIMITS.min}
     >
       <UrgentCallNotice isCompact />
@@ -27,6 +29,7 @@ function CrimeReportForm(props: { localId?: string; linkedNoticeId?: string }) {
         <ReportTextField
           form={form}
           label={t('reportForm.description')}
+          placeholder={t('reportForm.crimePlaceholder')}
           limits={DESCRIPTION_LIMITS}
         />
       </Card>

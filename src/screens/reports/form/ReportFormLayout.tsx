@@ -8,6 +8,7 @@ import { Screen } from '../../../components/Screen';
 import { ScreenScrollView } from '../../../components/ScreenScrollView';
 import type { ReportDraft } from '../../../hooks/useReportDraft';
 import { useReportsStore } from '../../../hooks/useReports';
+import { useIsLargeText } from '../../../hooks/useTextWidth';
 import { submitDraft } from '../../../reports/reportActions';
 import type { ReportValues } from '../../../stores/reportRecord';
 import { countCharacters } from '../../../utils/text';
@@ -28,6 +29,7 @@ function SubmitButton({ draft, minTextLength = 0, toAnswers }: SubmitProps) {
   const { t } = useTranslation();
   const { navigation } = useReportNavigation();
   const store = useReportsStore();
+  const isLargeText = useIsLargeText();
   const [isBusy, setIsBusy] = useState(false);
   // Two presses can arrive before the busy state renders.
   const isSubmittingRef = useRef(false);
@@ -56,7 +58,7 @@ function SubmitButton({ draft, minTextLength = 0, toAnswers }: SubmitProps) {
   return (
     <Button
       icon="send"
-      label={t(isReport ? 'reportForm.submitReport' : 'reportForm.submit')}
+      label={t(isReport && !isLargeText ? 'reportForm.submitReport' : 'reportForm.submit')}
       isBusy={isBusy}
       isDisabled={isTooShort}
       onPress={() => void form.handleSubmit(queueReport)()}
