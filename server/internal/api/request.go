@@ -44,6 +44,10 @@ func getLocale(r *http.Request) domain.Locale {
 
 // selectLanguage returns English when the header prefers it to every language of the region.
 func selectLanguage(acceptLanguage string) domain.Language {
+	// The app's own two values need no parsing, which is a measurable part of a cached read.
+	if exact := domain.Language(acceptLanguage); exact == domain.LanguageSerbian || exact == domain.LanguageEnglish {
+		return exact
+	}
 	tags, _, _ := language.ParseAcceptLanguage(acceptLanguage) // A malformed header has no tags.
 	for _, tag := range tags {
 		switch base, _, _ := tag.Raw(); base.String() {
