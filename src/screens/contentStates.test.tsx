@@ -61,6 +61,15 @@ describe.each([
     expect(screen.getByText(emptyText)).toBeOnTheScreen();
   });
 
+  it('loads on Refresh after an empty reply', async () => {
+    const { server } = await openWithReply({ body: { items: [], has_more: false } });
+    server.setReply(route, listReply);
+
+    await pressControl('Refresh');
+
+    expect(screen.getByText(itemText)).toBeOnTheScreen();
+  });
+
   it('loads on Retry after a server error', async () => {
     const { server } = await openWithReply(buildErrorReply(500, 'internal'));
     server.setReply(route, listReply);
