@@ -30,6 +30,8 @@ describe('content sync', () => {
     ['GET /faq', 23, 1],
     ['GET /faq', 25, 2],
     ['GET /wanted-notices', 1, 2],
+    ['GET /wanted-notices', -48, 2],
+    ['GET /units', -48, 2],
   ])('%s, relaunched after %d hours, is requested %d times', async (route, hourCount, expected) => {
     const environment = await launchWithContent();
 

@@ -85,6 +85,15 @@ function serializeCache(client: PersistedClient): string {
   return JSON.stringify(limitedClient);
 }
 
+/** Data dated in the future was fetched under a wrong clock, and would stay fresh until that date. */
+function deserializeCache(json: string): PersistedClient {
+  const client = JSON.parse(json) as PersistedClient;
+  for (const { state } of client.clientState.queries) {
+    state.isInvalidated ||= state.dataUpdatedAt > Date.now();
+  }
+  return client;
+}
+
 export function createPersistOptions(
   storage: KeyValueStorage,
 ): Omit<PersistQueryClientOptions, 'queryClient'> {
@@ -93,6 +102,7 @@ export function createPersistOptions(
       storage,
       key: CACHE_STORAGE_KEY,
       serialize: serializeCache,
+      deserialize: deserializeCache,
     }),
     buster: CACHE_FORMAT_VERSION,
     maxAge: Infinity,

@@ -7,7 +7,7 @@ import { SYNC_RETRY_MS } from './syncPushTopics';
 const NEW_ARTICLE = buildArticle(1, { id: 'new', title: 'Road closed' });
 const OLD_ARTICLE = buildArticle(2, { id: 'old' });
 
-function publish({ server }, articles, hasMore = false) {
+function publishArticles({ server }, articles, hasMore = false) {
   server.setReply('GET /articles', ({ params }) => ({
     body: {
       items: articles.filter(({ category }) => (params.category ?? category) === category),
@@ -16,7 +16,9 @@ function publish({ server }, articles, hasMore = false) {
   }));
 }
 
-async function subscribeToNews(prepare = environment => publish(environment, [OLD_ARTICLE])) {
+async function subscribeToNews(
+  prepare = environment => publishArticles(environment, [OLD_ARTICLE]),
+) {
   const environment = await renderApp();
   prepare(environment);
   await pressControl('Settings');
@@ -37,7 +39,7 @@ it('replays no old article on subscribing', async () => {
 
 it('notifies of a new article once', async () => {
   const environment = await subscribeToNews();
-  publish(environment, [NEW_ARTICLE, OLD_ARTICLE]);
+  publishArticles(environment, [NEW_ARTICLE, OLD_ARTICLE]);
 
   await advanceTime(POLL_INTERVAL_MS * 2);
   await relaunchApp(environment);
@@ -48,7 +50,7 @@ it('notifies of a new article once', async () => {
 it('notifies at launch of an article published while the app was closed', async () => {
   const environment = await subscribeToNews();
 
-  await relaunchApp(environment, () => publish(environment, [NEW_ARTICLE, OLD_ARTICLE]));
+  await relaunchApp(environment, () => publishArticles(environment, [NEW_ARTICLE, OLD_ARTICLE]));
 
   expect(listNotifiedIds(environment)).toEqual(['new']);
 });
@@ -56,7 +58,7 @@ it('notifies at launch of an article published while the app was closed', async 
 it('notifies of a new article once while storage is full', async () => {
   const environment = await subscribeToNews();
   environment.device.storage.isFull = true;
-  publish(environment, [NEW_ARTICLE, OLD_ARTICLE]);
+  publishArticles(environment, [NEW_ARTICLE, OLD_ARTICLE]);
 
   await advanceTime(POLL_INTERVAL_MS * 2);
 
@@ -65,7 +67,7 @@ it('notifies of a new article once while storage is full', async () => {
 
 it('ignores an article of another topic', async () => {
   const environment = await subscribeToNews();
-  publish(environment, [{ ...NEW_ARTICLE, category: 'competition' }, OLD_ARTICLE]);
+  publishArticles(environment, [{ ...NEW_ARTICLE, category: 'competition' }, OLD_ARTICLE]);
 
   await advanceTime(POLL_INTERVAL_MS);
 
@@ -73,8 +75,8 @@ it('ignores an article of another topic', async () => {
 });
 
 it('ignores an old article that a removal moved onto the first page', async () => {
-  const environment = await subscribeToNews(each => publish(each, [NEW_ARTICLE], true));
-  publish(environment, [OLD_ARTICLE]);
+  const environment = await subscribeToNews(each => publishArticles(each, [NEW_ARTICLE], true));
+  publishArticles(environment, [OLD_ARTICLE]);
 
   await advanceTime(POLL_INTERVAL_MS);
 
@@ -84,7 +86,7 @@ it('ignores an old article that a removal moved onto the first page', async () =
 it('stops after the topic is turned off', async () => {
   const environment = await subscribeToNews();
   await pressControl('News', 'switch');
-  publish(environment, [NEW_ARTICLE, OLD_ARTICLE]);
+  publishArticles(environment, [NEW_ARTICLE, OLD_ARTICLE]);
 
   await advanceTime(POLL_INTERVAL_MS);
 
@@ -95,9 +97,11 @@ it('applies a choice made while the service was unavailable', async () => {
   const environment = await subscribeToNews(({ server }) =>
     server.setReply('GET /articles', 'drop'),
   );
-  await advanceTime(SYNC_RETRY_MS, () => publish(environment, [OLD_ARTICLE]));
+  await advanceTime(SYNC_RETRY_MS, () => publishArticles(environment, [OLD_ARTICLE]));
 
-  await advanceTime(POLL_INTERVAL_MS, () => publish(environment, [NEW_ARTICLE, OLD_ARTICLE]));
+  await advanceTime(POLL_INTERVAL_MS, () =>
+    publishArticles(environment, [NEW_ARTICLE, OLD_ARTICLE]),
+  );
 
   expect(listNotifiedIds(environment)).toEqual(['new']);
 });
