@@ -20,14 +20,23 @@ export function usePosition() {
     if (!isGranted || !isScreenActive) {
       return;
     }
+    let hasCurrentPosition = false;
     function updatePosition(nextPosition: Coordinates) {
+      hasCurrentPosition = true;
       const previous = deviceStateStore.getState().position;
       if (!previous || calculateDistanceKm(previous, nextPosition) > MIN_MOVE_KM) {
         deviceStateStore.setState({ position: nextPosition });
       }
     }
+    function handleError() {
+      setHasFailed(true);
+      // A position from an earlier watch may be hours old, and would name the wrong nearest unit.
+      if (!hasCurrentPosition) {
+        deviceStateStore.setState({ position: null });
+      }
+    }
     setHasFailed(false);
-    return device.location.watchPosition(updatePosition, () => setHasFailed(true));
+    return device.location.watchPosition(updatePosition, handleError);
   }, [device, deviceStateStore, isGranted, isScreenActive]);
 
   return {
