@@ -24,7 +24,8 @@ export function createDateFormatter(language: Language, t: TFunction) {
   const formatTimeWithSeconds = (value: DateValue) => format(toDate(value), 'HH:mm:ss');
   const formatDate = (value: DateValue) => format(toDate(value), patterns.medium);
   const formatLongDate = (value: DateValue) => format(toDate(value), patterns.long);
-  const formatDateTime = (value: DateValue) => `${formatDate(value)}, ${formatTime(value)}`;
+  const formatDateTime = (value: DateValue) =>
+    t('common.dateAndTime', { date: formatDate(value), time: formatTime(value) });
 
   /** "Today, 09:38", "Yesterday, 17:05" or "6 Jan, 20:14"; another year is written out. */
   function formatRecentTime(value: DateValue): string {
@@ -36,7 +37,9 @@ export function createDateFormatter(language: Language, t: TFunction) {
     if (isYesterday(date)) {
       return t('common.yesterday', { time });
     }
-    return isThisYear(date) ? `${format(date, patterns.short)}, ${time}` : formatDateTime(date);
+    return isThisYear(date)
+      ? t('common.dateAndTime', { date: format(date, patterns.short), time })
+      : formatDateTime(date);
   }
 
   return {

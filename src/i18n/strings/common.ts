@@ -23,6 +23,7 @@ export const common = {
     sr: 'Покушајте са другом или краћом ријечју.',
     en: 'Try a different or shorter word.',
   },
+  dateAndTime: { sr: '{{date}} у {{time}}', en: '{{date}}, {{time}}' },
   today: { sr: 'Данас, {{time}}', en: 'Today, {{time}}' },
   yesterday: { sr: 'Јуче, {{time}}', en: 'Yesterday, {{time}}' },
   copied: { sr: 'Копирано', en: 'Copied' },
