@@ -1,5 +1,5 @@
 import { buildReport } from '../../test/builders/reports';
-import { buildReportPart, formatTypedContent } from './reportContent';
+import { buildReportPart, createDraft, formatTypedContent, hasContent } from './reportContent';
 
 const SERVICE = {
   id: 'lost-document',
@@ -43,4 +43,10 @@ it('sends no contact for fields that hold only spaces', () => {
   const report = buildReport({ values: { contactName: '  ' } });
 
   expect(JSON.parse(buildReportPart(report)).contact).toBeNull();
+});
+
+it('counts a draft with only a subkind as empty', () => {
+  const { values } = createDraft({ kind: 'feedback' });
+
+  expect(hasContent({ ...values, subkind: 'complaint' })).toBe(false);
 });

@@ -49,8 +49,9 @@ export function createDraft({ kind, service, linkedNoticeId = '' }: DraftTemplat
   };
 }
 
-/** A linked notice does not count, since the citizen did not enter it. */
-export function hasContent({ linkedNoticeId, photos, answers, ...fields }: ReportValues): boolean {
+/** A linked notice or a chosen subkind alone is not worth a draft. */
+export function hasContent(values: ReportValues): boolean {
+  const { linkedNoticeId, subkind, photos, answers, ...fields } = values;
   return [...Object.values(fields), ...photos, ...Object.values(answers)].some(Boolean);
 }
 
