@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles, GUTTER, radius, spacing } from '../theme';
 import { AppModal } from './AppModal';
 import { AppText } from './AppText';
+import { KeyboardPaddingView } from './KeyboardPaddingView';
 
 interface BottomSheetProps {
   title: string;
@@ -20,8 +21,7 @@ export function BottomSheet({ title, explanation, onClose, footer, children }: B
   const insets = useSafeAreaInsets();
   return (
     <AppModal label={title} onClose={onClose}>
-      <KeyboardAvoidingView
-        behavior="padding"
+      <KeyboardPaddingView
         keyboardVerticalOffset={-insets.bottom}
         style={[styles.backdrop, { paddingTop: insets.top + spacing.xl }]}
       >
@@ -47,7 +47,7 @@ export function BottomSheet({ title, explanation, onClose, footer, children }: B
           </ScrollView>
           <View style={styles.footer}>{footer}</View>
         </View>
-      </KeyboardAvoidingView>
+      </KeyboardPaddingView>
     </AppModal>
   );
 }

@@ -7,7 +7,7 @@ export function Card({ style, ...rest }: ViewProps) {
   return <View style={[styles.card, styles.padded, style]} {...rest} />;
 }
 
-export function Divider() {
+function Divider() {
   const styles = useStyles();
   return <View style={styles.divider} />;
 }

@@ -1,11 +1,12 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, StatusBar, View } from 'react-native';
+import { StatusBar, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles, GUTTER, SCREEN_TITLE_MAX_FONT_SCALE, spacing, useTheme } from '../theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { KeyboardPaddingView } from './KeyboardPaddingView';
 
 interface ScreenProps {
   /** A screen without a title has no header. */
@@ -32,10 +33,8 @@ export function Screen({ title, isTab = false, headerAction, footer, children }:
   const bottomInset = isTab ? 0 : insets.bottom;
 
   return (
-    // Android is edge-to-edge and no longer resizes the window, so both platforms pad. The
-    // keyboard covers the bottom inset, which the offset takes back.
-    <KeyboardAvoidingView
-      behavior="padding"
+    // The keyboard covers the bottom inset, which the offset takes back.
+    <KeyboardPaddingView
       keyboardVerticalOffset={-bottomInset}
       style={[styles.screen, { paddingTop: insets.top }]}
     >
@@ -65,7 +64,7 @@ export function Screen({ title, isTab = false, headerAction, footer, children }:
       {!!footer && (
         <View style={[styles.footer, { paddingBottom: bottomInset + spacing.md }]}>{footer}</View>
       )}
-    </KeyboardAvoidingView>
+    </KeyboardPaddingView>
   );
 }
 

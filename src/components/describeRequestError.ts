@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import type { RequestError } from '../api/requestError';
+import { formatErrorReply, type RequestError } from '../api/requestError';
 import type { IconName } from './Icon';
 
 const PRESENTATIONS = {
@@ -15,8 +15,7 @@ export function describeRequestError(
   t: TFunction,
 ): { icon: IconName; title: string; explanation: string } {
   if (error.kind === 'rejected') {
-    const fieldMessages = Object.values(error.reply?.fields ?? {});
-    const explanation = [error.reply?.message, ...fieldMessages].join(' ');
+    const explanation = error.reply ? formatErrorReply(error.reply) : '';
     return { icon: 'alert-circle', title: t('common.rejectedTitle'), explanation };
   }
   // A query function can also throw a programming error, which has no `kind`.

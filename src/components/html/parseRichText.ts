@@ -15,7 +15,7 @@ export interface TextBlock {
   marker?: string;
 }
 
-export type RichTextBlock = TextBlock | { imageUrl: string; label?: string };
+type RichTextBlock = TextBlock | { imageUrl: string; label?: string };
 
 const BLOCK_TAG_PATTERN = /^(p|div|h[1-6]|ul|ol|li|blockquote|pre|figcaption|caption|tr|hr)$/;
 const CELL_SEPARATOR = ' · ';

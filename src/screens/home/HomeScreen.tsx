@@ -3,9 +3,10 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useIsRestoring, useQueryClient } from '@tanstack/react-query';
 import { useDeferredValue, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, KeyboardAvoidingView, RefreshControl, View } from 'react-native';
+import { Keyboard, RefreshControl, View } from 'react-native';
 import { ARTICLES_PATH } from '../../api/articles';
 import { describeRequestError } from '../../components/describeRequestError';
+import { KeyboardPaddingView } from '../../components/KeyboardPaddingView';
 import { ScreenStatusBar } from '../../components/Screen';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useRegistry } from '../../hooks/useRegistry';
@@ -47,7 +48,7 @@ export function HomeScreen() {
   });
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardPaddingView style={styles.screen}>
       <ScreenStatusBar isOnDark />
       <HomeTopBar />
       <View style={styles.body}>
@@ -71,7 +72,7 @@ export function HomeScreen() {
           ListEmptyComponent={isRestoring ? null : <EmptyHome isSearching={searchText !== ''} />}
         />
       </View>
-    </KeyboardAvoidingView>
+    </KeyboardPaddingView>
   );
 }
 

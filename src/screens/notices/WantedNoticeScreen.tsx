@@ -45,7 +45,7 @@ export function WantedNoticeScreen({ navigation, route }: StackScreenProps<'Want
   const pullToRefresh = usePullToRefresh(query.refetch);
   // Two pinned buttons in large text would leave little room for the notice.
   const isReportPinned = !useIsLargeText();
-  const notice = query.data?.items.find(({ id, status }) => id === noticeId && status === 'active');
+  const notice = query.data?.items.find(({ id }) => id === noticeId);
 
   const footer = notice && (
     <>

@@ -20,7 +20,7 @@ export function WantedNoticesScreen({ navigation, route }: StackScreenProps<'Wan
   const pullToRefresh = usePullToRefresh(query.refetch);
   const columnCount = useIsLargeText() ? 1 : 2;
   const kind = route.params?.kind ?? 'missing';
-  const isListed = (notice: WantedNotice) => notice.kind === kind && notice.status === 'active';
+  const isListed = (notice: WantedNotice) => notice.kind === kind;
 
   return (
     <Screen title={t('notices.title')}>

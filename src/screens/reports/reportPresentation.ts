@@ -1,6 +1,5 @@
 import type { TFunction } from 'i18next';
 import { toIconName, type IconName } from '../../components/Icon';
-import type { Coordinates } from '../../device/types';
 import { hasNewReply } from '../../reports/reportReview';
 import type { DeliveryError, Report } from '../../stores/reportRecord';
 import { toTone, type Tone } from '../../theme';
@@ -70,8 +69,4 @@ export function describeFailure(error: DeliveryError | null, t: TFunction) {
     default:
       return { title: t('reports.unconfirmedTitle'), explanation: t('reports.unconfirmedHint') };
   }
-}
-
-export function formatPosition({ lat, lon }: Coordinates): string {
-  return `${lat.toFixed(4)}, ${lon.toFixed(4)}`;
 }

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { CommonActions, StackActions, useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import { useReportsStore } from '../../hooks/useReports';
 import type { StackParamList } from '../../navigation/types';
@@ -11,22 +11,22 @@ const FORM_ROUTES = {
   feedback: 'Feedback',
 } as const;
 
+function getFormRoute({ kind, service, localId }: Report) {
+  return kind === 'service'
+    ? { name: 'ServiceForm', params: { serviceId: service?.id ?? '', localId } }
+    : { name: FORM_ROUTES[kind], params: { localId } };
+}
+
 export function useReportNavigation() {
   const navigation = useNavigation<NativeStackNavigationProp<StackParamList>>();
   const store = useReportsStore();
 
-  function openForm({ kind, service, localId }: Report, method: 'push' | 'replace') {
-    if (kind === 'service') {
-      navigation[method]('ServiceForm', { serviceId: service?.id ?? '', localId });
-    } else {
-      navigation[method](FORM_ROUTES[kind], { localId });
-    }
-  }
-
   /** A draft opens in its form, and any other report in its detail screen. */
   function openReport(report: Report) {
     if (report.status === 'draft') {
-      openForm(report, 'push');
+      // Unlike `push`, this opens no second form of the draft on a double tap.
+      const { name, params } = getFormRoute(report);
+      navigation.dispatch(CommonActions.navigate(name, params));
     } else {
       navigation.navigate('ReportDetail', { localId: report.localId });
     }
@@ -35,7 +35,8 @@ export function useReportNavigation() {
   /** Turns a failed report into a draft, and replaces the current screen with its form. */
   function editFailedReport(report: Report) {
     void editReport(store, report.localId);
-    openForm(report, 'replace');
+    const { name, params } = getFormRoute(report);
+    navigation.dispatch(StackActions.replace(name, params));
   }
 
   return { navigation, openReport, editFailedReport };

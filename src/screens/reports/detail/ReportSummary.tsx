@@ -8,10 +8,11 @@ import { useWantedNotices } from '../../../hooks/useWantedNotices';
 import { getContact, listAnswers, type LabelledAnswer } from '../../../reports/reportContent';
 import { listPhotoFiles, type Report } from '../../../stores/reportRecord';
 import { createStyles, spacing } from '../../../theme';
+import { formatCoordinates } from '../../../utils/distance';
 import { normalizeText } from '../../../utils/text';
 import { ReportHeading } from '../ReportHeading';
 import { PhotoRow, ReportPhoto } from '../ReportPhoto';
-import { formatPosition, getProgressStatus } from '../reportPresentation';
+import { getProgressStatus } from '../reportPresentation';
 import { UploadProgress } from '../UploadProgress';
 import { isAnonymous } from '../useDeliveryDescription';
 
@@ -33,7 +34,10 @@ function useReportFacts(report: Report): { label: string; value: string }[] {
 
   return [
     { label: t('reports.place'), value: normalizeText(values.placeText) },
-    { label: t('reports.position'), value: values.position ? formatPosition(values.position) : '' },
+    {
+      label: t('reports.position'),
+      value: values.position ? formatCoordinates(values.position) : '',
+    },
     { label: t('reports.eventTime'), value: values.eventAt && formatDateTime(values.eventAt) },
     { label: t('reports.unit'), value: unit?.name ?? '' },
     {

@@ -7,7 +7,7 @@ import { SwitchRow } from '../../../components/SwitchRow';
 import type { Coordinates, LocationProvider } from '../../../device/types';
 import { useLinks } from '../../../hooks/useLinks';
 import { useDevice } from '../../../hooks/useRuntime';
-import { formatPosition } from '../reportPresentation';
+import { formatCoordinates } from '../../../utils/distance';
 import type { ReportFieldsProps } from './fieldProps';
 import { useAsyncField } from './useAsyncField';
 
@@ -51,7 +51,7 @@ export function LocationField({ form }: ReportFieldsProps) {
         label={t('reportForm.useLocation')}
         hint={
           field.value
-            ? t('reportForm.locationOn', { position: formatPosition(field.value) })
+            ? t('reportForm.locationOn', { position: formatCoordinates(field.value) })
             : emptyHint
         }
         value={field.isPending || !!field.value}

@@ -46,7 +46,9 @@ function SubmitButton({ draft, minTextLength = 0, toAnswers }: SubmitProps) {
     isSubmittingRef.current = true;
     setIsBusy(true);
     Keyboard.dismiss();
-    if (await submitDraft(store, initialReport, toAnswers?.(answers))) {
+    const isQueued = await submitDraft(store, initialReport, toAnswers?.(answers));
+    // After Back during the write, `replace` would remove the screen that is now on top.
+    if (isQueued && navigation.isFocused()) {
       navigation.replace('ReportConfirmation', { localId: initialReport.localId });
     } else {
       isSubmittingRef.current = false;
