@@ -5,7 +5,7 @@ import { stubTest } from '../e2e/support';
 import { getScenePath } from './paths';
 
 /** Without the system's bars, which the preview does not draw. */
-const LARGE_PHONE = { width: 390, height: 780 };
+const LARGE_PHONE = { width: 390, height: 762 };
 const SMALL_PHONE = { width: 320, height: 620 };
 
 const DISPLAYS = [

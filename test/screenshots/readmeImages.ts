@@ -46,13 +46,24 @@ const STATUS_ICONS = `<svg width="52" height="13" fill="currentColor">
   <path d="M0 9h3v4H0zM5 6h3v7H5zM10 3h3v10h-3zM15 0h3v13h-3zM50 4h2v5h-2z"/>
   <rect x="26" width="23" height="13" rx="4"/></svg>`;
 
-/** Adds the system's bars by repeating the scene's first and last pixel rows. */
+async function readLeftEdgeColor(scenePath: string, top: number) {
+  const pixel = sharp(scenePath).extract({ left: 0, top, width: 1, height: 1 });
+  const [r = 0, g = 0, b = 0] = await pixel.raw().toBuffer();
+  return { r, g, b };
+}
+
+/** Adds the system's bars in the colors of the scene's top and bottom edges. */
 async function buildPhoneHtml(scenePath: string): Promise<string> {
-  const image = await sharp(scenePath)
-    .extend({ top: STATUS_BAR_HEIGHT_PX, bottom: HOME_BAR_HEIGHT_PX, extendWith: 'copy' })
+  const { height } = await sharp(scenePath).metadata();
+  const topColor = await readLeftEdgeColor(scenePath, 0);
+  const bottomColor = await readLeftEdgeColor(scenePath, height - 1);
+  const withStatusBar = await sharp(scenePath)
+    .extend({ top: STATUS_BAR_HEIGHT_PX, extendWith: 'copy' })
     .toBuffer();
-  const [topLeftRed = 0] = await sharp(image).raw().toBuffer();
-  const { text } = topLeftRed < 128 ? darkColors : lightColors;
+  const image = await sharp(withStatusBar)
+    .extend({ bottom: HOME_BAR_HEIGHT_PX, background: bottomColor })
+    .toBuffer();
+  const { text } = topColor.r < 128 ? darkColors : lightColors;
   return `<figure><img src="data:image/png;base64,${image.toString('base64')}">
     <header style="color: ${text}">9:41 ${STATUS_ICONS}</header><footer></footer></figure>`;
 }

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
 import { AuthorityName } from '../../components/AuthorityName';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -9,6 +10,7 @@ import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { UrgentCallNotice } from '../../components/UrgentCallNotice';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useReport } from '../../hooks/useReports';
+import { useIsLargeText } from '../../hooks/useTextWidth';
 import type { StackScreenProps } from '../../navigation/types';
 import type { Report } from '../../stores/reportRecord';
 import { spacing } from '../../theme';
@@ -82,18 +84,25 @@ function ConfirmationButtons({ report }: { report: Report }) {
 }
 
 function Confirmation({ report }: { report: Report }) {
-  const description = useDeliveryDescription(report);
+  const { explanation, ...description } = useDeliveryDescription(report);
   const { receipt } = report;
+  // With large text, the explanation would push the reference below the pinned buttons.
+  const isReferenceFirst = useIsLargeText() && !!receipt;
   return (
     <Screen footer={<ConfirmationButtons report={report} />}>
       <ScreenScrollView>
         <View style={styles.outcome}>
-          <Outcome isResult {...description} />
+          <Outcome isResult {...description} explanation={isReferenceFirst ? null : explanation} />
         </View>
         {receipt ? (
           <ReferenceCard reference={receipt.reference} />
         ) : (
           <UnsentSummary report={report} />
+        )}
+        {isReferenceFirst && (
+          <AppText color="textSecondary" align="center">
+            {explanation}
+          </AppText>
         )}
         {receipt && !receipt.isEarlierVersion && <NextSteps confirmedAt={receipt.confirmedAt} />}
         <AuthorityName />

@@ -2,11 +2,13 @@ import type { Page } from '@playwright/test';
 
 const STABLE_FRAME_COUNT = 4;
 
-/** Resolves once fonts are loaded and the document has not changed for a few frames. */
+/** Resolves once fonts are loaded and the document has neither changed nor scrolled for a few frames. */
 export function waitForRender(page: Page): Promise<void> {
   return page.evaluate(async stableFrameCount => {
     let frameCount = 0;
-    const observer = new MutationObserver(() => (frameCount = 0));
+    const resetCount = () => (frameCount = 0);
+    const observer = new MutationObserver(resetCount);
+    document.addEventListener('scroll', resetCount, true);
     observer.observe(document.body, { subtree: true, childList: true, attributes: true });
     while (frameCount < stableFrameCount) {
       await document.fonts.ready;
@@ -14,5 +16,6 @@ export function waitForRender(page: Page): Promise<void> {
       frameCount += 1;
     }
     observer.disconnect();
+    document.removeEventListener('scroll', resetCount, true);
   }, STABLE_FRAME_COUNT);
 }
