@@ -47,6 +47,16 @@ export const contentScenarios: Scenarios = {
     await markScene('faq-no-results', t('common.noResults'));
   },
 
+  async 'web page'({ t, page, launch, openService, findControl, markScene }) {
+    await page.route('https://example.org/**', route =>
+      route.fulfill({ contentType: 'text/html', body: '<h1>example.org</h1>' }),
+    );
+    await launch();
+    await openService('road-conditions');
+    await page.frameLocator('iframe').getByRole('heading').waitFor();
+    await markScene('service-link', findControl(t('browser.openExternally')));
+  },
+
   async 'live view'({ t, page, launch, openService, goBack, findControl, markScene }) {
     await launch();
     await openService('live-view');

@@ -5,6 +5,7 @@ import {
   buildReport,
   buildReview,
   buildSentReport,
+  REFERENCE,
 } from '../../builders/reports';
 import type { SceneDriver, Scenarios } from './sceneDriver';
 
@@ -90,6 +91,34 @@ export const reportHistoryScenarios: Scenarios = {
     await goBack();
     await driver.openService('crime-report');
     await markScene('crime-earlier-draft', t('reportForm.earlierDraft'));
+  },
+
+  async 'reports that need an edit'({
+    t,
+    localize,
+    launch,
+    goBack,
+    findText,
+    scrollTo,
+    markScene,
+  }) {
+    const text = localize(TEXTS.crime);
+    const receipt = { reference: REFERENCE, confirmedAt: Date.now(), isEarlierVersion: true };
+    const deliveryError = { reason: 'photo_missing' } as const;
+    await launch({
+      reports: [
+        buildFailedReport({ values: { text, photos: ['missing.jpg'] }, deliveryError }),
+        buildSentReport({ values: { text }, receipt, replyDraft: text }),
+      ],
+    });
+    await findText(t('reports.home_failed')).click();
+    await markScene('report-photo-missing', t('reports.photoMissingTitle'));
+    await goBack();
+    await scrollTo(findText(t('home.myReports')));
+    await findText(t('home.myReports')).click();
+    await scrollTo(findText(t('reports.status_unsent_reply')));
+    await findText(t('reports.status_unsent_reply')).click();
+    await markScene('report-earlier-version', t('reports.earlierVersionTitle'));
   },
 
   async 'police reply'(driver) {
