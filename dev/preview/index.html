@@ -4,7 +4,7 @@
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
     <title>Pozornik</title>
-    <link rel="icon" href="../brand/logo.svg" />
+    <link rel="icon" href="../../backoffice/public/logo.svg" />
     <link rel="stylesheet" href="./fonts.css" />
     <link rel="stylesheet" href="./preview.css" />
   </head>
