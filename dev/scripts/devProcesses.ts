@@ -10,7 +10,7 @@ const STARTUP_TIMEOUT_MS = 180_000;
 
 export const API_URL = formatLoopbackUrl(PORTS.api);
 
-export interface DevProcess {
+interface DevProcess {
   name: string;
   command: string;
   env?: Record<string, string>;
@@ -19,7 +19,7 @@ export interface DevProcess {
 }
 
 /** A titled list of labels and values. */
-export type Summary = Record<string, Record<string, string>>;
+type Summary = Record<string, Record<string, string>>;
 
 export function defineViteProcess(name: string, config: string, url: string): DevProcess {
   const { port } = new URL(url);

@@ -4,7 +4,7 @@ import express, { type RequestHandler } from 'express';
 import { startHttpServer, type RunningServer } from './httpServer';
 
 /** A failed upstream connection fails the browser's connection too, as it would on a phone. */
-function proxyTo(apiUrl: string): RequestHandler {
+function createProxyHandler(apiUrl: string): RequestHandler {
   return (request, response) => {
     const { method, headers, originalUrl } = request;
     const upstream = sendRequest(apiUrl + originalUrl, { method, headers }, reply => {
@@ -19,5 +19,7 @@ function proxyTo(apiUrl: string): RequestHandler {
 
 /** Serves the preview built in `buildDirectory`, with the API on the same origin. */
 export function startPreviewServer(buildDirectory: string, apiUrl: string): Promise<RunningServer> {
-  return startHttpServer(express().use('/v1', proxyTo(apiUrl)).use(express.static(buildDirectory)));
+  return startHttpServer(
+    express().use('/v1', createProxyHandler(apiUrl)).use(express.static(buildDirectory)),
+  );
 }
