@@ -19,6 +19,8 @@ export const theme = createTheme({
     text: { primary: colors.text, secondary: colors.textSecondary },
     divider: colors.divider,
   },
+  // The menu stays open from `lg`, the narrowest window in which every table fits beside it.
+  breakpoints: { values: { xs: 0, sm: 600, md: 900, lg: 1120, xl: 1536 } },
   shape: { borderRadius: 8 },
   typography: {
     h1: { fontSize: 26, lineHeight: '32px', fontWeight: 700, letterSpacing: 0 },
@@ -76,7 +78,7 @@ export const theme = createTheme({
         root: {
           lineHeight: 1.3,
           marginTop: 3,
-          marginBottom: 12,
+          marginBottom: 16,
           '&.Mui-disabled': { color: colors.textSecondary },
         },
       },

@@ -1,7 +1,12 @@
+import type { AxiosInstance } from 'axios';
 import { expect, test, type BackOfficeDriver } from './support';
 
 function getGroup(backOffice: BackOfficeDriver, name: string) {
   return backOffice.page.getByRole('group', { name, exact: true });
+}
+
+async function findServiceConfig(editor: AxiosInstance, title: string): Promise<unknown> {
+  return (await editor.get('/services', { params: { q: title } })).data.items[0].config;
 }
 
 async function startService(backOffice: BackOfficeDriver, kind: string, title: string) {
@@ -68,6 +73,57 @@ test('a lookup built in the back office offers its columns for import', async ({
   );
 
   await expect(backOffice.page.getByRole('dialog')).toContainText('plate, car_park');
+});
+
+for (const { kind, inputs, expected } of [
+  {
+    kind: 'Link',
+    inputs: { 'Web address': 'https://roads.example/' },
+    expected: { url: 'https://roads.example/' },
+  },
+  {
+    kind: 'Page',
+    inputs: { 'Text (Serbian)': 'Текст' },
+    expected: { body_html: { sr: '<p>Текст</p>' } },
+  },
+  {
+    kind: 'SMS service',
+    inputs: { Keyword: 'PAUK', 'SMS number': '091000100' },
+    expected: { keyword: 'PAUK', short_number: '091000100' },
+  },
+]) {
+  test(`a new ${kind} is stored as typed`, async ({ backOffice, staffApi }) => {
+    await startService(backOffice, kind, 'Паук служба');
+    for (const [label, text] of Object.entries(inputs)) await backOffice.enterText(label, text);
+
+    await backOffice.saveRecord();
+
+    expect(await findServiceConfig(await staffApi('editor'), 'Паук служба')).toEqual(expected);
+  });
+}
+
+test('a new built-in screen is stored with its parameter', async ({ backOffice, staffApi }) => {
+  await startService(backOffice, 'Built-in screen', 'Паук служба');
+  await backOffice.selectOption('Screen', 'Police units');
+  await backOffice.selectOption('Opens on', 'Station');
+
+  await backOffice.saveRecord();
+
+  expect(await findServiceConfig(await staffApi('editor'), 'Паук служба')).toEqual({
+    screen: 'units',
+    params: { type: 'station' },
+  });
+});
+
+test('a link without an address shows the error on the address input', async ({ backOffice }) => {
+  await startService(backOffice, 'Link', 'Паук служба');
+
+  await backOffice.pressButton('Save');
+
+  await expect(backOffice.page.getByRole('textbox', { name: 'Web address' })).toHaveAttribute(
+    'aria-invalid',
+    'true',
+  );
 });
 
 test("the server's error opens the collapsed input that it belongs to", async ({ backOffice }) => {

@@ -14,8 +14,7 @@ function buildRecordUrl(resource: string, id: Identifier): string {
   return `/${resource}/${encodeURIComponent(id)}`;
 }
 
-async function requestRecord(method: string, url: string, record?: object) {
-  const data = record && removeEmptyValues(record);
+async function requestRecord(method: string, url: string, data?: object) {
   return { data: await sendRequest<AnyRecord>({ method, url, data }) };
 }
 

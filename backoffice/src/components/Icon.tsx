@@ -1,4 +1,4 @@
-import { Box } from '@mui/material';
+import { Box, Stack } from '@mui/material';
 import glyphMap from '@react-native-vector-icons/ionicons/glyphmaps/Ionicons.json';
 import { toTone } from '../../../src/theme/colors';
 import { colors } from '../theme';
@@ -40,5 +40,14 @@ export function IconBadge({ name = 'apps', color = 'primary', size = 36 }: IconB
     >
       <Icon name={name} size={size / 2} />
     </Box>
+  );
+}
+
+export function IconLabel({ label, ...badgeProps }: IconBadgeProps & { label: string }) {
+  return (
+    <Stack component="span" direction="row" sx={{ alignItems: 'center', gap: 1.5 }}>
+      <IconBadge {...badgeProps} />
+      {label}
+    </Stack>
   );
 }

@@ -88,7 +88,7 @@ export function Columns({ children, aside }: { children: ReactNode; aside?: Reac
         display: 'grid',
         gap: 2,
         alignItems: 'start',
-        gridTemplateColumns: { lg: aside ? '1fr 300px' : '1fr' },
+        gridTemplateColumns: { md: aside ? '1fr 300px' : '1fr' },
       }}
     >
       <Box sx={columnStyle}>{children}</Box>

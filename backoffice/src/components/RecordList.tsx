@@ -1,14 +1,11 @@
-import { Box, Button, Card, Link, Stack } from '@mui/material';
-import type { MouseEvent, ReactNode } from 'react';
+import { Button, Card, Stack } from '@mui/material';
+import type { ReactNode } from 'react';
 import {
-  DataTable,
   FilterLiveForm,
   LinkBase,
   ListBase,
-  Pagination,
   SelectInput,
   TextInput,
-  useCreatePath,
   useListContext,
   useResourceDefinition,
   type RaRecord,
@@ -16,17 +13,10 @@ import {
 import { t } from '../i18n';
 import { Icon } from './Icon';
 import { PageHeader, useResourceName } from './Page';
+import { RecordTable, type Column } from './RecordTable';
 import { ErrorState, LoadingState, Outcome } from './states';
 
-export interface Column<Item> {
-  label: string;
-  render: (record: Item) => ReactNode;
-  /** Takes the spare width and wraps; other columns stay on one line. */
-  isWide?: boolean;
-}
-
 interface RecordListProps<Item> {
-  /** The first column links to the record's page, if the resource has one. */
   columns: Column<Item>[];
   filters?: ReactNode;
   hasSearch?: boolean;
@@ -141,10 +131,7 @@ function EmptyState() {
 }
 
 function ListContent<Item extends RaRecord>({ columns }: Pick<RecordListProps<Item>, 'columns'>) {
-  const { data, error, refetch, resource } = useListContext<Item>();
-  const { hasEdit, hasShow } = useResourceDefinition();
-  const createPath = useCreatePath();
-  const pageType = hasShow ? 'show' : hasEdit && 'edit';
+  const { data, error, refetch } = useListContext<Item>();
 
   if (error) {
     return <ErrorState error={error} onRetry={refetch} />;
@@ -152,51 +139,5 @@ function ListContent<Item extends RaRecord>({ columns }: Pick<RecordListProps<It
   if (!data) {
     return <LoadingState />;
   }
-  if (data.length === 0) {
-    return <EmptyState />;
-  }
-
-  function renderCell(record: Item, column: Column<Item>) {
-    if (!pageType || column !== columns[0]) {
-      return column.render(record);
-    }
-    return (
-      <Link
-        component={LinkBase}
-        to={createPath({ resource, id: record.id, type: pageType })}
-        onClick={(event: MouseEvent) => event.stopPropagation()}
-        underline="hover"
-        color="textPrimary"
-        sx={{ fontWeight: 500 }}
-      >
-        {column.render(record)}
-      </Link>
-    );
-  }
-
-  return (
-    <>
-      <Box sx={{ overflowX: 'auto' }}>
-        <DataTable<Item>
-          bulkActionButtons={false}
-          rowClick={pageType ?? false}
-          hover={Boolean(pageType)}
-        >
-          {columns.map(column => (
-            <DataTable.Col<Item>
-              key={column.label}
-              label={column.label}
-              render={record => renderCell(record, column)}
-              sx={
-                column.isWide
-                  ? { minWidth: 180, overflowWrap: 'anywhere' }
-                  : { width: '1%', whiteSpace: 'nowrap' }
-              }
-            />
-          ))}
-        </DataTable>
-      </Box>
-      <Pagination rowsPerPageOptions={[25, 50, 100]} />
-    </>
-  );
+  return data.length === 0 ? <EmptyState /> : <RecordTable columns={columns} />;
 }

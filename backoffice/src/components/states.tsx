@@ -24,7 +24,7 @@ export function Outcome({ icon, tone = 'neutral', title, text, action }: Outcome
       <Typography variant="h2" sx={{ mt: 1 }}>
         {title}
       </Typography>
-      <Typography color="textSecondary" sx={{ maxWidth: 440, mb: 1 }}>
+      <Typography color="textSecondary" sx={{ maxWidth: 440, mb: 1, textWrap: 'balance' }}>
         {text}
       </Typography>
       {action}

@@ -21,14 +21,16 @@ interface SwatchInputProps {
   source: string;
   label: string;
   swatches: { value: string; label: string; icon: string; color?: string }[];
+  /** Shows each swatch in its color; otherwise only the chosen one has it. */
+  isTinted?: boolean;
 }
 
-function SwatchInput({ source, label, swatches }: SwatchInputProps) {
+function SwatchInput({ source, label, swatches, isTinted }: SwatchInputProps) {
   const { field } = useInput({ source });
   const labelId = useId();
 
   function renderSwatch(icon: string, color: string, isChecked: boolean) {
-    const tone = toTone(isChecked || source === 'color' ? color : 'neutral');
+    const tone = toTone(isChecked || isTinted ? color : 'neutral');
     return (
       <Box
         component="span"
@@ -82,6 +84,7 @@ export function AppearanceInputs() {
   return (
     <>
       <SwatchInput
+        isTinted
         source="color"
         label={t('field.color')}
         swatches={Object.entries(COLOR_LABELS).map(([value, name]) => ({

@@ -45,7 +45,7 @@ function useList(source: string) {
   const formState = useFormState();
   const { fields, append, move, remove } = useFieldArray({ name: source });
 
-  function withoutDefaults<Args extends unknown[]>(change: (...args: Args) => void) {
+  function dropDefaultsBefore<Args extends unknown[]>(change: (...args: Args) => void) {
     return (...args: Args) => {
       const defaultValues = structuredClone({ ...formState.defaultValues });
       // No item equals this one, so the list counts as unsaved even when it becomes empty.
@@ -57,9 +57,9 @@ function useList(source: string) {
 
   return {
     fields,
-    append: withoutDefaults(append),
-    move: withoutDefaults(move),
-    remove: withoutDefaults(remove),
+    append: dropDefaultsBefore(append),
+    move: dropDefaultsBefore(move),
+    remove: dropDefaultsBefore(remove),
   };
 }
 

@@ -2,7 +2,7 @@ import { RichTextInput } from 'ra-input-rich-text';
 import { useMemo } from 'react';
 import { t } from '../i18n';
 import { colors } from '../theme';
-import { RICH_TEXT_EXTENSIONS } from './richTextExtensions';
+import { moveTableCaptions, RICH_TEXT_EXTENSIONS } from './richTextExtensions';
 import { RichTextToolbar } from './RichTextToolbar';
 
 const EDITOR_STYLE = {
@@ -20,6 +20,9 @@ const EDITOR_STYLE = {
     '& img': { display: 'block', maxWidth: '100%', maxHeight: 320, my: 2, borderRadius: 1 },
     '& .ProseMirror-selectednode': { outline: `3px solid ${colors.primary}` },
     '& blockquote': { mx: 0, pl: 2, borderLeft: `3px solid ${colors.accent}` },
+    '& figure': { mx: 0 },
+    '& figcaption': { fontSize: 13, color: 'text.secondary' },
+    '& mark': { color: colors.warning, bgcolor: colors.warningTint },
     '& table': { width: '100%', mb: 2, borderCollapse: 'collapse' },
     '& th, & td': { p: 1, border: 1, borderColor: 'divider', textAlign: 'left' },
   },
@@ -47,6 +50,7 @@ function HtmlInput({ lang, label, ...props }: HtmlInputProps) {
     <RichTextInput
       {...props}
       label={label}
+      format={moveTableCaptions}
       editorOptions={editorOptions}
       toolbar={<RichTextToolbar />}
       sx={EDITOR_STYLE}

@@ -12,25 +12,24 @@ import {
   type RaRecord,
 } from 'react-admin';
 import type { FieldValues } from 'react-hook-form';
+import { removeEmptyValues } from '../api/removeEmptyValues';
 import { PageHeader, useResourceName } from '../components/Page';
 import { ErrorState, LoadingState } from '../components/states';
 import { t } from '../i18n';
 import { formatDateTime } from '../i18n/format';
 import { EditorFooter } from './EditorFooter';
+import { findUnreadableInputs } from './findUnreadableInputs';
 
 interface EditorOptions<Item> {
   Inputs: ComponentType;
   createTitle: string;
   getTitle: (record: Item) => string;
   defaultValues?: Partial<Item>;
-  /** Turns the form's values into the request body. */
+  /** Turns the form's non-empty values into the request body. */
   transform?: (values: Item) => object;
   canDelete?: boolean;
-}
-
-/** The server holds every rule. An empty result also clears its previous errors on each submit. */
-function skipClientValidation() {
-  return {};
+  /** Replaces the general warning of the delete dialog. */
+  deleteText?: string;
 }
 
 function useSaveOptions() {
@@ -53,9 +52,14 @@ export function createEditorPages<Item extends RaRecord & { updated_at: string }
   createTitle,
   getTitle,
   defaultValues,
-  transform,
+  transform = values => values,
   canDelete = true,
+  deleteText,
 }: EditorOptions<Item>) {
+  function buildRequestBody(values: Item) {
+    return transform(removeEmptyValues(values) as Item);
+  }
+
   function EditorForm({ id }: { id?: Identifier }) {
     // A merge remounts the inputs, which would otherwise fill absent values from the old revision.
     const [mergeCount, setMergeCount] = useState(0);
@@ -64,21 +68,25 @@ export function createEditorPages<Item extends RaRecord & { updated_at: string }
         noValidate
         warnWhenUnsavedChanges
         disableInvalidFormNotification
-        validate={skipClientValidation}
+        validate={findUnreadableInputs}
         defaultValues={id === undefined ? defaultValues : undefined}
       >
         {/* react-admin's inputs fill absent values from the record, so they see its id only. */}
         <RecordContextProvider value={id === undefined ? undefined : { id }}>
           <Inputs key={mergeCount} />
         </RecordContextProvider>
-        <EditorFooter canDelete={canDelete} onMerged={() => setMergeCount(count => count + 1)} />
+        <EditorFooter
+          canDelete={canDelete}
+          deleteText={deleteText}
+          onMerged={() => setMergeCount(count => count + 1)}
+        />
       </Form>
     );
   }
 
   function CreatePage() {
     return (
-      <CreateBase transform={transform} mutationOptions={useSaveOptions()}>
+      <CreateBase transform={buildRequestBody} mutationOptions={useSaveOptions()}>
         <PageHeader isDetail title={createTitle} />
         <EditorForm />
       </CreateBase>
@@ -106,7 +114,7 @@ export function createEditorPages<Item extends RaRecord & { updated_at: string }
     return (
       <EditBase
         mutationMode="pessimistic"
-        transform={transform}
+        transform={buildRequestBody}
         mutationOptions={useSaveOptions()}
         queryOptions={{ onError: () => undefined }}
       >

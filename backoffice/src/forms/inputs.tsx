@@ -115,6 +115,9 @@ export function RecordSelectInput<Item extends RaRecord<string>>({
   );
 }
 
+/** Above the usual values, so that a new record comes last. The server's own default is 0. */
+export const DEFAULT_SORT = 1000;
+
 export function SortInput({ hint = t('field.sort_hint') }: { hint?: string }) {
   return (
     <NumberInput source="sort" label={t('field.sort')} helperText={hint} sx={{ maxWidth: 320 }} />

@@ -81,7 +81,7 @@ export const DOCUMENT_TYPE_LABELS: Record<Schemas['DocumentType'], LocalizedText
   id_card: { sr: 'Lične karte', en: 'ID cards' },
   passport: { sr: 'Pasoši', en: 'Passports' },
   driving_licence: { sr: 'Vozačke dozvole', en: 'Driving licences' },
-  vehicle_registration: { sr: 'Potvrde o registraciji', en: 'Vehicle registrations' },
+  vehicle_registration: { sr: 'Saobraćajne dozvole', en: 'Vehicle registrations' },
 };
 
 export const COLOR_LABELS: Record<string, LocalizedText> = {

@@ -9,7 +9,8 @@ import {
 import type { Schemas } from '../../../src/api/types';
 import { Badge } from '../components/Badge';
 import { Columns, Row, Section } from '../components/Page';
-import { RecordList, SelectFilter, type Column } from '../components/RecordList';
+import { RecordList, SelectFilter } from '../components/RecordList';
+import type { Column } from '../components/RecordTable';
 import { createEditorPages } from '../forms/createEditorPages';
 import { localize, t, toChoices } from '../i18n';
 import { ROLE_HINTS, ROLE_LABELS } from '../i18n/enumLabels';

@@ -1,30 +1,34 @@
-import { Stack } from '@mui/material';
-import { TextInput } from 'react-admin';
+import { TextInput, useGetList } from 'react-admin';
 import type { Schemas } from '../../../src/api/types';
-import { IconBadge } from '../components/Icon';
+import { Badge } from '../components/Badge';
+import { IconLabel } from '../components/Icon';
 import { Columns, Section } from '../components/Page';
-import { RecordList, type Column } from '../components/RecordList';
+import { RecordList } from '../components/RecordList';
+import type { Column } from '../components/RecordTable';
 import { AppearanceInputs } from '../forms/AppearanceInputs';
 import { createEditorPages } from '../forms/createEditorPages';
-import { LocalizedInput, SortInput } from '../forms/inputs';
+import { DEFAULT_SORT, LocalizedInput, SortInput } from '../forms/inputs';
 import { localize, t } from '../i18n';
 
 type EmergencyNumber = Schemas['StaffEmergencyNumber'];
 
-/** Above the usual values, so that a new number does not become the police number by default. */
-const DEFAULT_SORT = 1000;
+/** Marks the first number of the unfiltered list, which the app dials as the police. */
+function PoliceBadge({ id }: { id: string }) {
+  const { data } = useGetList<EmergencyNumber>('emergency-numbers', {
+    pagination: { page: 1, perPage: 1 },
+  });
+  return data?.[0]?.id === id && <Badge tone="primary" label={t('emergency-numbers.police')} />;
+}
 
 const COLUMNS: Column<EmergencyNumber>[] = [
   {
     label: t('field.name'),
     isWide: true,
     render: ({ icon, color, label }) => (
-      <Stack component="span" direction="row" sx={{ alignItems: 'center', gap: 1.5 }}>
-        <IconBadge name={icon} color={color} />
-        {localize(label)}
-      </Stack>
+      <IconLabel name={icon} color={color} label={localize(label)} />
     ),
   },
+  { label: t('emergency-numbers.purpose'), render: entry => <PoliceBadge id={entry.id} /> },
   { label: t('field.phone'), render: entry => entry.number },
   { label: t('field.sort'), render: entry => entry.sort },
 ];
@@ -54,5 +58,8 @@ export const emergencyNumberPages = {
     createTitle: t('emergency-numbers.create'),
     getTitle: entry => localize(entry.label),
     defaultValues: { icon: 'call', color: 'primary', sort: DEFAULT_SORT },
+    // An absent order would be stored as 0, and make this the police number.
+    transform: entry => ({ ...entry, sort: entry.sort ?? DEFAULT_SORT }),
+    deleteText: t('emergency-numbers.delete_text'),
   }),
 };

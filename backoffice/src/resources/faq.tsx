@@ -1,8 +1,9 @@
 import type { Schemas } from '../../../src/api/types';
 import { Section } from '../components/Page';
-import { RecordList, type Column } from '../components/RecordList';
+import { RecordList } from '../components/RecordList';
+import type { Column } from '../components/RecordTable';
 import { createEditorPages } from '../forms/createEditorPages';
-import { LocalizedInput, SortInput } from '../forms/inputs';
+import { DEFAULT_SORT, LocalizedInput, SortInput } from '../forms/inputs';
 import { LocalizedRichTextInput } from '../forms/LocalizedRichTextInput';
 import { localize, t } from '../i18n';
 
@@ -31,5 +32,6 @@ export const faqPages = {
     Inputs: FaqInputs,
     createTitle: t('faq.create'),
     getTitle: item => localize(item.question),
+    defaultValues: { sort: DEFAULT_SORT },
   }),
 };

@@ -1,9 +1,10 @@
 import { NumberInput, TextInput } from 'react-admin';
 import type { Schemas } from '../../../src/api/types';
 import { Row, Section } from '../components/Page';
-import { RecordList, type Column } from '../components/RecordList';
+import { RecordList } from '../components/RecordList';
+import type { Column } from '../components/RecordTable';
 import { createEditorPages } from '../forms/createEditorPages';
-import { EnumInput, LocalizedInput, SortInput, useFormValue } from '../forms/inputs';
+import { DEFAULT_SORT, EnumInput, LocalizedInput, SortInput, useFormValue } from '../forms/inputs';
 import { localize, t } from '../i18n';
 import { LIVE_VIEW_KIND_LABELS } from '../i18n/enumLabels';
 
@@ -42,7 +43,7 @@ export const liveViewPages = {
     Inputs: LiveViewInputs,
     createTitle: t('live-views.create'),
     getTitle: view => localize(view.title),
-    defaultValues: { kind: 'jpeg_refresh', refresh_s: 10 },
-    transform: view => (view.kind === 'jpeg_refresh' ? view : { ...view, refresh_s: null }),
+    defaultValues: { kind: 'jpeg_refresh', refresh_s: 10, sort: DEFAULT_SORT },
+    transform: view => (view.kind === 'jpeg_refresh' ? view : { ...view, refresh_s: undefined }),
   }),
 };

@@ -1,9 +1,10 @@
 import { TextInput } from 'react-admin';
 import type { Schemas } from '../../../src/api/types';
 import { Row, Section } from '../components/Page';
-import { RecordList, type Column } from '../components/RecordList';
+import { RecordList } from '../components/RecordList';
+import type { Column } from '../components/RecordTable';
 import { createEditorPages } from '../forms/createEditorPages';
-import { LocalizedInput, SortInput } from '../forms/inputs';
+import { DEFAULT_SORT, LocalizedInput, SortInput } from '../forms/inputs';
 import { localize, t } from '../i18n';
 
 type MediaContact = Schemas['StaffMediaContact'];
@@ -44,5 +45,6 @@ export const mediaContactPages = {
     Inputs: MediaContactInputs,
     createTitle: t('media-contacts.create'),
     getTitle: contact => localize(contact.role),
+    defaultValues: { sort: DEFAULT_SORT },
   }),
 };

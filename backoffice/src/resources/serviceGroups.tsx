@@ -1,8 +1,9 @@
 import type { Schemas } from '../../../src/api/types';
 import { Section } from '../components/Page';
-import { RecordList, type Column } from '../components/RecordList';
+import { RecordList } from '../components/RecordList';
+import type { Column } from '../components/RecordTable';
 import { createEditorPages } from '../forms/createEditorPages';
-import { LocalizedInput, SortInput } from '../forms/inputs';
+import { DEFAULT_SORT, LocalizedInput, SortInput } from '../forms/inputs';
 import { localize, t } from '../i18n';
 
 type ServiceGroup = Schemas['StaffServiceGroup'];
@@ -27,6 +28,6 @@ export const serviceGroupPages = {
     Inputs: ServiceGroupInputs,
     createTitle: t('service-groups.create'),
     getTitle: group => localize(group.title),
-    defaultValues: { sort: 1000 },
+    defaultValues: { sort: DEFAULT_SORT },
   }),
 };

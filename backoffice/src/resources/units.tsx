@@ -2,7 +2,8 @@ import { NumberInput, TextInput } from 'react-admin';
 import type { Schemas } from '../../../src/api/types';
 import { Badge } from '../components/Badge';
 import { Columns, Row, Section } from '../components/Page';
-import { RecordList, SelectFilter, type Column } from '../components/RecordList';
+import { RecordList, SelectFilter } from '../components/RecordList';
+import type { Column } from '../components/RecordTable';
 import { createEditorPages } from '../forms/createEditorPages';
 import { EnumInput, LocalizedInput, RecordSelectInput, useFormValue } from '../forms/inputs';
 import { localize, t, toChoices } from '../i18n';
@@ -75,6 +76,6 @@ export const unitPages = {
     createTitle: t('units.create'),
     getTitle: unit => localize(unit.name),
     defaultValues: { type: 'station' },
-    transform: unit => (unit.type === 'station' ? unit : { ...unit, parent_id: null }),
+    transform: unit => (unit.type === 'station' ? unit : { ...unit, parent_id: undefined }),
   }),
 };

@@ -29,12 +29,16 @@ export function createBackOfficeDriver(page: Page, serverUrl: string): BackOffic
     return scope.getByRole('button', { name, exact: true }).click();
   }
 
+  function enterText(label: string, text: string, scope = body) {
+    const name = { name: label };
+    return scope.getByRole('textbox', name).or(scope.getByRole('spinbutton', name)).fill(text);
+  }
+
   return {
     page,
     open,
     pressButton,
-    enterText: (label, text, scope = body) =>
-      scope.getByRole('textbox', { name: label }).fill(text),
+    enterText,
     async selectOption(label, option, scope = body) {
       await scope.getByRole('combobox', { name: label }).click();
       await page.getByRole('option', { name: option, exact: true }).click();
@@ -51,9 +55,9 @@ export function createBackOfficeDriver(page: Page, serverUrl: string): BackOffic
     },
     async signIn(name) {
       await open('/login');
-      await page.getByRole('textbox', { name: 'Email' }).fill(testAccounts[name].email);
-      await page.getByRole('textbox', { name: 'Password' }).fill(TEST_PASSWORD);
-      await page.getByRole('button', { name: 'Sign in' }).click();
+      await enterText('Email', testAccounts[name].email);
+      await enterText('Password', TEST_PASSWORD);
+      await pressButton('Sign in');
       await page.getByRole('heading', { name: 'Welcome' }).waitFor({ state: 'detached' });
     },
   };

@@ -7,6 +7,10 @@ export const administration = {
   'datasets.added_count': { sr: 'Dodato', en: 'Added' },
   'datasets.choose_file': { sr: 'Izaberite CSV', en: 'Choose CSV file' },
   'datasets.columns': { sr: 'Obavezne kolone', en: 'Required columns' },
+  'datasets.correct_errors': {
+    sr: 'Ispravite navedene greške, pa pokušajte ponovo.',
+    en: 'Correct the problems below, then try again.',
+  },
   'datasets.encoding': { sr: 'Kodiranje', en: 'Encoding' },
   'datasets.encoding_unicode': { sr: 'UTF-8 ili UTF-16', en: 'UTF-8 or UTF-16' },
   'datasets.encoding_windows-1250': { sr: 'Windows-1250 (latinica)', en: 'Windows-1250 (Latin)' },
@@ -18,6 +22,10 @@ export const administration = {
   'datasets.error_line': { sr: 'Red', en: 'Line' },
   'datasets.error_message': { sr: 'Greška', en: 'Problem' },
   'datasets.error_value': { sr: 'Vrijednost', en: 'Value' },
+  'datasets.file_changed': {
+    sr: 'Datoteka je u međuvremenu izmijenjena ili premještena. Izaberite je ponovo.',
+    en: 'The file was changed or moved after you chose it. Choose it again.',
+  },
   'datasets.force': { sr: 'Ipak zamijenite', en: 'Replace anyway' },
   'datasets.import': { sr: 'Uvezite CSV', en: 'Import CSV' },
   'datasets.import_title': { sr: 'Uvoz: %{title}', en: 'Import: %{title}' },
@@ -66,7 +74,7 @@ export const administration = {
   },
   'accounts.title': { sr: 'Nalozi', en: 'Accounts' },
   'accounts.hint': {
-    sr: 'Ko se može prijaviti i šta smije da radi.',
+    sr: 'Ko se može prijaviti i šta smije raditi.',
     en: 'Who can sign in, and what they may do.',
   },
   'accounts.create': { sr: 'Novi nalog', en: 'New account' },
@@ -81,7 +89,7 @@ export const administration = {
   'accounts.enabled': { sr: 'Aktivan', en: 'Enabled' },
   'accounts.new_password': { sr: 'Nova lozinka', en: 'New password' },
   'accounts.new_password_hint': {
-    sr: 'Najmanje 12 znakova. Prazno zadržava sadašnju.',
+    sr: 'Najmanje 12 znakova. Ako ostavite prazno, lozinka se ne mijenja.',
     en: 'At least 12 characters. Leave empty to keep the current one.',
   },
   'accounts.password_hint': { sr: 'Najmanje 12 znakova.', en: 'At least 12 characters.' },
@@ -97,7 +105,7 @@ export const administration = {
     en: 'Every change and every opened report, newest first.',
   },
   'audit-events.account': { sr: 'Nalog', en: 'Account' },
-  'audit-events.account_filter': { sr: 'Puna e-pošta naloga', en: 'Account’s full email' },
+  'audit-events.account_filter': { sr: 'Puna adresa e-pošte naloga', en: 'Account’s full email' },
   'audit-events.action': { sr: 'Radnja', en: 'Action' },
   'audit-events.area': { sr: 'Oblast', en: 'Area' },
   'audit-events.files': { sr: 'Datoteke', en: 'Files' },

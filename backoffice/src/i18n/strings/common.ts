@@ -54,11 +54,11 @@ export const common = {
   'layout.product': { sr: 'Službeni portal', en: 'Back office' },
   'session.audit_notice': {
     sr: 'Samo za ovlašćena lica. Pristup prijavama i sve izmjene se bilježe.',
-    en: 'Authorized staff only. Access to reports and every change is recorded.',
+    en: 'Authorised staff only. Access to reports and every change is recorded.',
   },
   'session.expired': { sr: 'Sesija je istekla', en: 'Your session has expired' },
   'session.expired_text': {
-    sr: 'Unesite lozinku da nastavite gdje ste stali. Uneseni tekst nije izgubljen.',
+    sr: 'Unesite lozinku da biste nastavili gdje ste stali. Uneseni tekst nije izgubljen.',
     en: 'Enter your password to continue where you left off. What you typed is still there.',
   },
   'session.forgotten': {

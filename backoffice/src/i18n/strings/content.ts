@@ -18,7 +18,7 @@ export const content = {
   'articles.publication': { sr: 'Objavljivanje', en: 'Publication' },
   'articles.published_at': { sr: 'Vrijeme objave', en: 'Publication time' },
   'articles.published_at_hint': {
-    sr: 'Prazno znači odmah. Buduće vrijeme zakazuje objavu.',
+    sr: 'Ako je prazno, objavljuje se odmah. Buduće vrijeme zakazuje objavu.',
     en: 'Empty means now. A future time schedules the article.',
   },
   'articles.scheduled': { sr: 'Zakazano', en: 'Scheduled' },
@@ -59,7 +59,7 @@ export const content = {
   'units.latitude': { sr: 'Geografska širina', en: 'Latitude' },
   'units.location': { sr: 'Lokacija', en: 'Location' },
   'units.location_hint': {
-    sr: 'Koordinate su u decimalnim stepenima, na primjer 44,7722 i 17,1910.',
+    sr: 'Koordinate su u decimalnim stepenima, na primjer 44.7722 i 17.1910.',
     en: 'Coordinates are in decimal degrees, such as 44.7722 and 17.1910.',
   },
   'units.longitude': { sr: 'Geografska dužina', en: 'Longitude' },
@@ -74,7 +74,7 @@ export const content = {
     sr: 'Potreban je telefon ili e-pošta.',
     en: 'A phone or an email is needed.',
   },
-  'media-contacts.person': { sr: 'Kontakt osoba', en: 'Contact person' },
+  'media-contacts.person': { sr: 'Osoba za kontakt', en: 'Contact person' },
   'media-contacts.role': { sr: 'Funkcija', en: 'Role' },
   'live-views.title': { sr: 'Kamere uživo', en: 'Live views' },
   'live-views.hint': {
@@ -89,8 +89,14 @@ export const content = {
     en: 'The app uses the first number in this list as the police number.',
   },
   'emergency-numbers.create': { sr: 'Novi hitni broj', en: 'New emergency number' },
+  'emergency-numbers.delete_text': {
+    sr: 'Broj nestaje iz aplikacije. Ako je prvi na listi, aplikacija će umjesto policije pozivati sljedeći.',
+    en: 'The number leaves the app. If it is first in the list, the app will dial the next one as the police.',
+  },
+  'emergency-numbers.police': { sr: 'Broj policije', en: 'Police number' },
+  'emergency-numbers.purpose': { sr: 'Namjena', en: 'Used as' },
   'emergency-numbers.sort_hint': {
-    sr: 'Zapis s najmanjim brojem aplikacija poziva kao policiju.',
+    sr: 'Prvi broj po redoslijedu aplikacija koristi kao broj policije.',
     en: 'The app calls the entry with the lowest value as the police.',
   },
   'service-groups.title': { sr: 'Grupe usluga', en: 'Service groups' },

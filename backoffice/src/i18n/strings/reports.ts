@@ -4,7 +4,7 @@ export const reports = {
     sr: 'Tražite po broju prijave ili tekstu, ćirilicom ili latinicom.',
     en: 'Search by reference or text, in either script.',
   },
-  'reports.assign': { sr: 'Dodijelite meni', en: 'Assign to me' },
+  'reports.assign': { sr: 'Preuzmite obradu', en: 'Assign to me' },
   'reports.assigned_to_me': { sr: 'Samo moje', en: 'Only mine' },
   'reports.assignee': { sr: 'Obrađuje', en: 'Assigned to' },
   'reports.awaiting_reply': { sr: 'Čeka odgovor', en: 'Awaiting reply' },
@@ -37,7 +37,7 @@ export const reports = {
     en: 'The report was moved to internal affairs',
   },
   'reports.no_contact': {
-    sr: 'Kontakt podaci nisu ostavljeni. Poruke ipak stižu u aplikaciju.',
+    sr: 'Podaci za kontakt nisu ostavljeni. Poruke ipak stižu u aplikaciju.',
     en: 'No contact details were given. Messages still reach the app.',
   },
   'reports.not_given': { sr: 'Nije navedeno', en: 'Not given' },

@@ -1,4 +1,4 @@
-import { Box, Button, Card, Stack } from '@mui/material';
+import { Box, Button, Card, Stack, Typography } from '@mui/material';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useRequireAccess } from 'react-admin';
@@ -55,7 +55,15 @@ function DatasetSection({ dataset }: { dataset: Dataset }) {
               label: localize(DOCUMENT_TYPE_LABELS[list.doc_type]),
               value: (
                 <>
-                  {formatCount(list.row_count)} · {renderUpdateTime(list.updated_at)}
+                  {formatCount(list.row_count)}
+                  <Typography
+                    component="span"
+                    variant="caption"
+                    color="textSecondary"
+                    sx={{ display: 'block' }}
+                  >
+                    {renderUpdateTime(list.updated_at)}
+                  </Typography>
                 </>
               ),
             }))}

@@ -1,12 +1,15 @@
 import {
   Alert,
   AlertTitle,
+  Box,
+  LinearProgress,
   Stack,
   Table,
   TableBody,
   TableCell,
   TableHead,
   TableRow,
+  Typography,
 } from '@mui/material';
 import type { Schemas } from '../../../../src/api/types';
 import { ApiError, hasErrorCode } from '../../api/ApiError';
@@ -22,6 +25,23 @@ const COUNT_NAMES = [
   'removed_count',
 ] as const;
 const ERROR_COLUMNS = ['line', 'column', 'value', 'message'] as const;
+
+export function ImportProgress({ percent }: { percent: number }) {
+  const isUploading = percent < 100;
+  const label = isUploading ? t('datasets.uploading', { percent }) : t('datasets.processing');
+  return (
+    <Box sx={{ mt: 2 }}>
+      <Typography variant="body2" sx={{ mb: 1 }}>
+        {label}
+      </Typography>
+      <LinearProgress
+        aria-label={label}
+        variant={isUploading ? 'determinate' : 'indeterminate'}
+        value={percent}
+      />
+    </Box>
+  );
+}
 
 export function ImportCounts({ result }: { result: Schemas['ImportResult'] }) {
   return (
@@ -47,7 +67,8 @@ export function ImportFailure({ error }: { error: Error }) {
         <AlertTitle>
           {t(hasErrorCode(error, 'unreachable') ? 'datasets.unconfirmed' : 'datasets.refused')}
         </AlertTitle>
-        {error.message}
+        {/* The server's message repeats the first line error. */}
+        {lineErrors.length > 0 ? t('datasets.correct_errors') : error.message}
       </Alert>
       {lineErrors.length > 0 && (
         <Table size="small">

@@ -32,7 +32,7 @@ function KindInput() {
       aria-label={t('field.kind')}
       value={field.value as string}
       onChange={(_event, kind) => field.onChange(kind)}
-      sx={{ display: 'grid', gap: 1, gridTemplateColumns: 'repeat(auto-fit, minmax(250px, 1fr))' }}
+      sx={{ display: 'grid', gap: 1, gridTemplateColumns: 'repeat(auto-fit, minmax(230px, 1fr))' }}
     >
       {(Object.keys(SERVICE_KIND_LABELS) as ServiceKind[]).map(kind => (
         <FormControlLabel

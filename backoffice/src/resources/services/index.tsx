@@ -1,10 +1,10 @@
-import { Stack } from '@mui/material';
 import type { Schemas } from '../../../../src/api/types';
 import { Badge } from '../../components/Badge';
-import { IconBadge } from '../../components/Icon';
-import { RecordList, SelectFilter, type Column } from '../../components/RecordList';
+import { IconLabel } from '../../components/Icon';
+import { RecordList, SelectFilter } from '../../components/RecordList';
+import type { Column } from '../../components/RecordTable';
 import { createEditorPages } from '../../forms/createEditorPages';
-import { useRecordChoices } from '../../forms/inputs';
+import { DEFAULT_SORT, useRecordChoices } from '../../forms/inputs';
 import { localize, t, toChoices } from '../../i18n';
 import { SERVICE_KIND_LABELS, SERVICE_STATUS_LABELS } from '../../i18n/serviceLabels';
 import { buildServiceInput, type ServiceValues } from './serviceDefinition';
@@ -22,10 +22,7 @@ function ServiceList() {
       label: t('field.name'),
       isWide: true,
       render: ({ icon, color, title }) => (
-        <Stack component="span" direction="row" sx={{ alignItems: 'center', gap: 1.5 }}>
-          <IconBadge name={icon} color={color} />
-          {localize(title)}
-        </Stack>
+        <IconLabel name={icon} color={color} label={localize(title)} />
       ),
     },
     { label: t('field.kind'), render: service => localize(SERVICE_KIND_LABELS[service.kind]) },
@@ -70,7 +67,7 @@ export const servicePages = {
       layout: 'row',
       icon: 'document-text',
       color: 'primary',
-      sort: 1000,
+      sort: DEFAULT_SORT,
       config: { fields: [], result_fields: [] },
     },
     transform: buildServiceInput,

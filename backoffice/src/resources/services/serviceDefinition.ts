@@ -12,7 +12,7 @@ type ConfigValues = Partial<
     Schemas['LinkConfig']
 >;
 
-export type ServiceValues = Omit<Schemas['StaffService'], 'config'> & { config: ConfigValues };
+export type ServiceValues = Omit<Schemas['StaffService'], 'config'> & { config?: ConfigValues };
 
 export const SCREEN_PARAMETERS: Partial<
   Record<Schemas['ScreenName'], 'category' | 'kind' | 'type'>
@@ -64,5 +64,5 @@ const CONFIG_BUILDERS: Record<Schemas['ServiceKind'], (config: ConfigValues) => 
 
 /** Keeps the properties of the chosen kind and field types; the server refuses any other. */
 export function buildServiceInput(service: ServiceValues) {
-  return { ...service, config: CONFIG_BUILDERS[service.kind](service.config) };
+  return { ...service, config: CONFIG_BUILDERS[service.kind](service.config ?? {}) };
 }
