@@ -6,7 +6,7 @@ import {
   pressControl,
   relaunchApp,
   renderApp,
-  settle,
+  flushUpdates,
 } from '../test/renderApp';
 import { CACHE_STORAGE_KEY } from './api/queryPersister';
 
@@ -42,10 +42,10 @@ describe('content sync', () => {
 
   it('refreshes day-old units on foreground', async () => {
     const { device, server } = await launchWithContent();
-    await settle(() => device.lifecycle.setForeground(false));
+    await flushUpdates(() => device.lifecycle.setForeground(false));
     skipHours(25);
 
-    await settle(() => device.lifecycle.setForeground(true));
+    await flushUpdates(() => device.lifecycle.setForeground(true));
 
     expect(server.getRequests('GET /units')).toHaveLength(2);
   });

@@ -26,7 +26,7 @@ export async function advanceTime(durationMs = 0, action?: () => void): Promise<
 }
 
 /** Runs `action` and everything that follows from it without waiting: replies, storage, renders. */
-export async function settle(action?: () => void): Promise<void> {
+export async function flushUpdates(action?: () => void): Promise<void> {
   await advanceTime(10, action);
   await advanceTime(10);
 }
@@ -40,7 +40,7 @@ export async function renderApp(environment = createEnvironment()): Promise<Test
       createPushService={createPollingPushService}
     />,
   );
-  await settle();
+  await flushUpdates();
   return environment;
 }
 
@@ -57,10 +57,10 @@ export async function pressControl(
   role: 'button' | 'tab' | 'radio' | 'switch' | 'link' = 'button',
 ): Promise<void> {
   fireEvent.press(screen.getByRole(role, { name }));
-  await settle();
+  await flushUpdates();
 }
 
 export async function enterText(label: string | RegExp, text: string): Promise<void> {
   fireEvent.changeText(screen.getByLabelText(label), text);
-  await settle();
+  await flushUpdates();
 }

@@ -1,7 +1,12 @@
+import { fromByteArray } from 'base64-js';
 import * as v from 'valibot';
 import type { ApiClient } from './client';
 import { dateSchema, parseBody, timestampSchema } from './responseBody';
 import type { Schemas } from './types';
+
+const PHOTO_TIMEOUT_MS = 120_000;
+
+const photoTypeSchema = v.picklist(['image/jpeg', 'image/png']);
 
 const violationSchema = v.object({
   ref: v.string(),
@@ -32,6 +37,19 @@ export async function checkViolation(
 ): Promise<Schemas['Violation']> {
   const { data } = await client.post<unknown>('/checks/violation', request);
   return parseBody(violationSchema, data);
+}
+
+/**
+ * Resolves with a `data:` URI. Given the URL itself, Android's `Image` would write the photo to its
+ * disk cache despite `Cache-Control: no-store`.
+ */
+export async function fetchViolationPhoto(client: ApiClient, url: string): Promise<string> {
+  const { data, headers } = await client.get<ArrayBuffer>(url, {
+    responseType: 'arraybuffer',
+    timeout: PHOTO_TIMEOUT_MS,
+  });
+  const contentType = parseBody(photoTypeSchema, headers['content-type']);
+  return `data:${contentType};base64,${fromByteArray(new Uint8Array(data))}`;
 }
 
 export async function checkDocument(

@@ -1,6 +1,6 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
-import { settle } from '../../test/renderApp';
+import { flushUpdates } from '../../test/renderApp';
 import { KeyboardPaddingView } from './KeyboardPaddingView';
 
 const WINDOW_HEIGHT = 800;
@@ -8,7 +8,7 @@ const KEYBOARD_HEIGHT = 300;
 const SYSTEM_BARS_HEIGHT = 72;
 
 const emitKeyboardEvent = (name: string, screenY: number) =>
-  settle(() => DeviceEventEmitter.emit(name, { endCoordinates: { screenY } }));
+  flushUpdates(() => DeviceEventEmitter.emit(name, { endCoordinates: { screenY } }));
 const showKeyboard = () => emitKeyboardEvent('keyboardDidShow', WINDOW_HEIGHT - KEYBOARD_HEIGHT);
 const hideKeyboard = () => emitKeyboardEvent('keyboardDidHide', WINDOW_HEIGHT - SYSTEM_BARS_HEIGHT);
 
@@ -16,7 +16,7 @@ async function renderOnAndroid() {
   jest.replaceProperty(Platform, 'OS', 'android');
   render(<KeyboardPaddingView testID="view" />);
   const layout = { x: 0, y: 0, width: 390, height: WINDOW_HEIGHT };
-  await settle(() =>
+  await flushUpdates(() =>
     fireEvent(screen.getByTestId('view'), 'layout', { persist() {}, nativeEvent: { layout } }),
   );
 }

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildUnit } from '../../test/builders/units';
-import { createEnvironment, pressControl, renderApp, settle } from '../../test/renderApp';
+import { createEnvironment, pressControl, renderApp, flushUpdates } from '../../test/renderApp';
 
 it('drops the earlier position when no current one is available', async () => {
   const environment = createEnvironment();
@@ -9,10 +9,10 @@ it('drops the earlier position when no current one is available', async () => {
   server.setReply('GET /units', { body: { items: [buildUnit({ type: 'directorate' })] } });
   await renderApp(environment);
   await pressControl('Units', 'tab');
-  await settle(() => device.lifecycle.setForeground(false));
+  await flushUpdates(() => device.lifecycle.setForeground(false));
   device.location.setPosition(null);
 
-  await settle(() => device.lifecycle.setForeground(true));
+  await flushUpdates(() => device.lifecycle.setForeground(true));
 
   expect(
     screen.getByRole('button', { name: 'Centar station, Trg slobode 4, Banja Luka' }),

@@ -1,6 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { buildArticle } from '../../test/builders/articles';
-import { advanceTime, pressControl, relaunchApp, renderApp, settle } from '../../test/renderApp';
+import {
+  advanceTime,
+  pressControl,
+  relaunchApp,
+  renderApp,
+  flushUpdates,
+} from '../../test/renderApp';
 import { POLL_INTERVAL_MS } from './createPollingPushService';
 import { SYNC_RETRY_MS } from './syncPushTopics';
 
@@ -110,7 +116,7 @@ it('opens the article of a tapped notification', async () => {
   const { device, server } = await renderApp();
   server.setReply('GET /articles/new', { body: NEW_ARTICLE });
 
-  await settle(() => device.notifications.tapNotification('new'));
+  await flushUpdates(() => device.notifications.tapNotification('new'));
 
   expect(screen.getByTestId('web-view').props.source.html).toContain('Road closed');
 });

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 import { useIsLargeText } from '../../hooks/useTextWidth';
 import {
   createStyles,
@@ -31,7 +31,8 @@ const INPUT_PROPS = {
   name: { autoCapitalize: 'words', autoComplete: 'name', autoCorrect: false },
   identifier: IDENTIFIER_KEYBOARD,
   plate: IDENTIFIER_KEYBOARD,
-  number: { inputMode: 'decimal' },
+  // The decimal keypad of iOS has no minus sign.
+  number: { keyboardType: Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric' },
   phone: { inputMode: 'tel', autoComplete: 'tel' },
   email: { inputMode: 'email', autoComplete: 'email', autoCapitalize: 'none', autoCorrect: false },
 } satisfies Record<string, TextInputProps>;

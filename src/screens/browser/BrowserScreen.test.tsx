@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildArticle, serveArticles } from '../../../test/builders/articles';
-import { createEnvironment, pressControl, renderApp, settle } from '../../../test/renderApp';
+import { createEnvironment, pressControl, renderApp, flushUpdates } from '../../../test/renderApp';
 
 const PAGE_URL = 'https://roads.example/conditions';
 
@@ -11,8 +11,8 @@ async function openBrowser({ isOnline = true } = {}) {
   serveArticles(environment.server, [buildArticle(1)]);
   await renderApp(environment);
   await pressControl(/^Article 1/);
-  await settle(() => environment.device.network.setOnline(isOnline));
-  await settle(() => getWebView().props.shouldLoadUrl(PAGE_URL));
+  await flushUpdates(() => environment.device.network.setOnline(isOnline));
+  await flushUpdates(() => getWebView().props.shouldLoadUrl(PAGE_URL));
   return environment;
 }
 
@@ -26,14 +26,14 @@ it('shows progress until the page has loaded', async () => {
   await openBrowser();
   expect(screen.getByRole('progressbar')).toBeOnTheScreen();
 
-  await settle(() => fireEvent(getWebView(), 'load'));
+  await flushUpdates(() => fireEvent(getWebView(), 'load'));
 
   expect(screen.queryByRole('progressbar')).toBeNull();
 });
 
 it('loads the page again on Retry after an error', async () => {
   await openBrowser();
-  await settle(() => fireEvent(getWebView(), 'error'));
+  await flushUpdates(() => fireEvent(getWebView(), 'error'));
 
   await pressControl('Retry');
 
@@ -49,7 +49,7 @@ it('says that the phone is offline', async () => {
 it('loads the page on reconnect', async () => {
   const { device } = await openBrowser({ isOnline: false });
 
-  await settle(() => device.network.setOnline(true));
+  await flushUpdates(() => device.network.setOnline(true));
 
   expect(getWebView().props.source).toEqual({ uri: PAGE_URL });
 });
@@ -62,7 +62,7 @@ it.each([
   await openBrowser();
   let actual;
 
-  await settle(() => (actual = getWebView().props.shouldLoadUrl(url)));
+  await flushUpdates(() => (actual = getWebView().props.shouldLoadUrl(url)));
 
   expect(actual).toBe(expected);
 });

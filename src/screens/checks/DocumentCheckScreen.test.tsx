@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildErrorReply } from '../../../test/fakes/startFakeServer';
-import { enterText, pressControl, renderApp, settle } from '../../../test/renderApp';
+import { enterText, pressControl, renderApp, flushUpdates } from '../../../test/renderApp';
 
 const ROUTE = 'POST /checks/document';
 const NOT_LISTED = {
@@ -79,7 +79,7 @@ it.each([
 
 it('says that the phone is offline', async () => {
   const { device } = await fillForm({ body: NOT_LISTED });
-  await settle(() => device.network.setOnline(false));
+  await flushUpdates(() => device.network.setOnline(false));
 
   await pressControl('Check');
 

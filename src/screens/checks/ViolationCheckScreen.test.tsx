@@ -1,7 +1,14 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { Image } from 'react-native';
 import { buildErrorReply } from '../../../test/fakes/startFakeServer';
-import { advanceTime, enterText, pressControl, renderApp, settle } from '../../../test/renderApp';
+import {
+  advanceTime,
+  enterText,
+  pressControl,
+  renderApp,
+  flushUpdates,
+} from '../../../test/renderApp';
+import { releaseConfig } from '../../config/releaseConfig';
 
 const ROUTE = 'POST /checks/violation';
 const VIOLATION = {
@@ -15,9 +22,16 @@ const VIOLATION = {
   fine_amount: 100,
 };
 
+const PHOTO_ROUTE = `GET ${releaseConfig.apiUrl}${VIOLATION.photo_url}`;
+const PHOTO_REPLY = {
+  body: Uint8Array.of(1, 2, 3).buffer,
+  headers: { 'content-type': 'image/jpeg' },
+};
+
 async function fillForm(reply, plate = 'a12 e 345') {
   const environment = await renderApp();
   environment.server.setReply(ROUTE, reply);
+  environment.server.setReply(PHOTO_ROUTE, PHOTO_REPLY);
   await pressControl(/^Radar violation/);
   await enterText('Violation number', 'rk-2027004518');
   await enterText('Licence plate', plate);
@@ -53,7 +67,7 @@ it('sends one request for a double tap', async () => {
   const { server } = await fillForm('hang');
   const button = screen.getByRole('button', { name: 'Check' });
 
-  await settle(() => [button, button].forEach(each => fireEvent.press(each)));
+  await flushUpdates(() => [button, button].forEach(each => fireEvent.press(each)));
 
   expect(server.getRequests(ROUTE)).toHaveLength(1);
 });
@@ -76,6 +90,27 @@ it('says so when the violation has no photo', async () => {
   expect(screen.getByText('This violation has no photo.')).toBeOnTheScreen();
 });
 
+it("shows the photo from memory, past the phone's image cache", async () => {
+  await runCheck({ body: VIOLATION });
+
+  const photo = within(screen.getByRole('button', { name: 'Zoom the photo' })).UNSAFE_getByType(
+    Image,
+  );
+
+  expect(photo.props.source).toEqual({ uri: 'data:image/jpeg;base64,AQID' });
+});
+
+it('loads the photo on Retry after its download failed', async () => {
+  const { server } = await fillForm({ body: VIOLATION });
+  server.setReply(PHOTO_ROUTE, 'drop');
+  await pressControl('Check');
+  server.setReply(PHOTO_ROUTE, PHOTO_REPLY);
+
+  await pressControl('Retry');
+
+  expect(screen.getByRole('button', { name: 'Zoom the photo' })).toBeOnTheScreen();
+});
+
 it('says so when the zoomed photo cannot be loaded', async () => {
   jest.spyOn(Image, 'getSize').mockImplementation((_uri, _onSize, onError) => onError());
   await runCheck({ body: VIOLATION });
@@ -89,7 +124,9 @@ it("closes the zoomed photo on Android's Back", async () => {
   await runCheck({ body: VIOLATION });
   await pressControl('Zoom the photo');
 
-  await settle(() => fireEvent(screen.getByRole('button', { name: 'Close' }), 'requestClose'));
+  await flushUpdates(() =>
+    fireEvent(screen.getByRole('button', { name: 'Close' }), 'requestClose'),
+  );
 
   expect(screen.queryByRole('button', { name: 'Close' })).toBeNull();
 });
@@ -99,7 +136,7 @@ it('writes neither the input nor the result to storage', async () => {
 
   await advanceTime(5000);
 
-  expect([...device.storage.items.values()].join()).not.toMatch(/2027004518|A12/);
+  expect([...device.storage.items.values()].join()).not.toMatch(/2027004518|A12|data:image/);
 });
 
 it.each([

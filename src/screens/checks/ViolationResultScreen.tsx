@@ -3,6 +3,7 @@ import { RowCard } from '../../components/Card';
 import { CheckResult } from '../../components/CheckResult';
 import { DetailRow } from '../../components/DetailRow';
 import { ListRow } from '../../components/ListRow';
+import { Notice } from '../../components/Notice';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useRuntime, useSettings } from '../../hooks/useRuntime';
 import { useSmsServices } from '../../hooks/useSmsServices';
@@ -31,7 +32,11 @@ export function ViolationResultScreen({ navigation, route }: StackScreenProps<'V
       title={t('checks.violationResultTitle', { ref: violation.ref })}
       onCheckAnother={() => navigation.popTo('ViolationCheck', { clearedAt: Date.now() })}
     >
-      <ViolationPhoto url={violation.photo_url} />
+      {violation.photo_url ? (
+        <ViolationPhoto url={violation.photo_url} />
+      ) : (
+        <Notice tone="neutral" icon="image" text={t('checks.noPhoto')} />
+      )}
       <SpeedCard speedKmh={violation.speed_kmh} limitKmh={violation.limit_kmh} />
       <RowCard>
         <DetailRow

@@ -14,13 +14,13 @@ import {
   pressControl,
   relaunchApp,
   renderApp,
-  settle,
+  flushUpdates,
 } from '../../../test/renderApp';
 
 const PAGE_TITLE = 'After a road accident';
 
 function pullToRefresh() {
-  return settle(() => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
+  return flushUpdates(() => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
 }
 
 it('shows the bundled services on a first launch offline', async () => {
@@ -71,7 +71,7 @@ it('shows a new service after a pull to refresh', async () => {
 
 it('says why a pull to refresh failed', async () => {
   const { device } = await renderApp();
-  await settle(() => device.network.setOnline(false));
+  await flushUpdates(() => device.network.setOnline(false));
 
   await pullToRefresh();
 

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { advanceTime, pressControl, renderApp, settle } from '../../../test/renderApp';
+import { advanceTime, pressControl, renderApp, flushUpdates } from '../../../test/renderApp';
 import { FRAME_TIMEOUT_MS } from './Camera';
 
 const JPEG_CAMERA = {
@@ -20,7 +20,7 @@ async function openLiveView(reply) {
 
 const openCamera = camera => openLiveView({ body: { items: [camera] } });
 const listFrames = () => screen.queryAllByRole('img', { name: 'Document office' });
-const fireFrameEvent = eventName => settle(() => fireEvent(listFrames().at(-1), eventName));
+const fireFrameEvent = eventName => flushUpdates(() => fireEvent(listFrames().at(-1), eventName));
 
 it('shows a skeleton while loading', async () => {
   await openLiveView('hang');
@@ -40,7 +40,7 @@ it.each([
 it('shows the offline banner', async () => {
   const { device } = await openCamera(JPEG_CAMERA);
 
-  await settle(() => device.network.setOnline(false));
+  await flushUpdates(() => device.network.setOnline(false));
 
   expect(screen.getByText(/^Offline – last updated at/)).toBeOnTheScreen();
 });
@@ -91,14 +91,14 @@ it('requests a picture again on Retry', async () => {
 it('is unavailable when the HLS page reports an error', async () => {
   await openCamera(HLS_CAMERA);
 
-  await settle(() => fireEvent(screen.getByTestId('web-view'), 'message', 'error'));
+  await flushUpdates(() => fireEvent(screen.getByTestId('web-view'), 'message', 'error'));
 
   expect(screen.getByText('Live view unavailable')).toBeOnTheScreen();
 });
 
 it('is unavailable when the HLS stream stalls', async () => {
   await openCamera(HLS_CAMERA);
-  await settle(() => fireEvent(screen.getByTestId('web-view'), 'message', 'frame'));
+  await flushUpdates(() => fireEvent(screen.getByTestId('web-view'), 'message', 'frame'));
 
   await advanceTime(FRAME_TIMEOUT_MS);
 

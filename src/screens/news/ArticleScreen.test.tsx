@@ -6,7 +6,7 @@ import {
   pressControl,
   relaunchApp,
   renderApp,
-  settle,
+  flushUpdates,
 } from '../../../test/renderApp';
 import type { Article } from '../../api/articles';
 
@@ -14,7 +14,7 @@ const ARTICLE_ROUTE = 'GET /articles/article-1';
 
 const getWebView = () => screen.getByTestId('web-view');
 const getPageHtml = (): string => getWebView().props.source.html;
-const tapLink = (url: string) => settle(() => getWebView().props.shouldLoadUrl(url));
+const tapLink = (url: string) => flushUpdates(() => getWebView().props.shouldLoadUrl(url));
 
 async function launchWithArticle(overrides?: Partial<Article>, environment = createEnvironment()) {
   serveArticles(environment.server, [buildArticle(1, overrides)]);
@@ -30,8 +30,8 @@ async function openArticle(...parameters: Parameters<typeof launchWithArticle>) 
 async function openFromNotification(reply: FakeReply, { isOnline = true } = {}) {
   const environment = await renderApp();
   environment.server.setReply(ARTICLE_ROUTE, reply);
-  await settle(() => environment.device.network.setOnline(isOnline));
-  await settle(() => environment.device.notifications.tapNotification('article-1'));
+  await flushUpdates(() => environment.device.network.setOnline(isOnline));
+  await flushUpdates(() => environment.device.notifications.tapNotification('article-1'));
   return environment;
 }
 
@@ -68,7 +68,7 @@ describe('the page', () => {
 
   it('is shown again on Retry after the web view fails', async () => {
     await openArticle();
-    await settle(() => fireEvent(getWebView(), 'error'));
+    await flushUpdates(() => fireEvent(getWebView(), 'error'));
 
     await pressControl('Retry');
 

@@ -7,7 +7,7 @@ import {
   pressControl,
   relaunchApp,
   renderApp,
-  settle,
+  flushUpdates,
 } from '../../../test/renderApp';
 import type { Article } from '../../api/articles';
 
@@ -25,7 +25,7 @@ async function openNews(articles: Article[], failingPage?: number) {
 
 // Home is a list too, and is mounted first.
 const getList = () => screen.UNSAFE_getAllByType(FlashList)[1];
-const scrollToEnd = () => settle(() => getList().props.onEndReached());
+const scrollToEnd = () => flushUpdates(() => getList().props.onEndReached());
 const listNewsRequests = (server: FakeServer) =>
   server.getRequests('GET /articles').filter(({ params }) => params.category === 'news');
 
@@ -83,7 +83,7 @@ it('loads the failed page on Retry', async () => {
 it('loads a next page that was requested during a revalidation', async () => {
   await openNews(buildArticles(25));
 
-  await settle(() => {
+  await flushUpdates(() => {
     getList().props.onRefresh();
     getList().props.onEndReached();
   });
@@ -95,7 +95,7 @@ it('shows a new article after a pull', async () => {
   const { server } = await openNews([buildArticle(2)]);
   serveArticles(server, buildArticles(2));
 
-  await settle(() => fireEvent(getList(), 'refresh'));
+  await flushUpdates(() => fireEvent(getList(), 'refresh'));
 
   expect(screen.getByText('Article 1')).toBeOnTheScreen();
 });

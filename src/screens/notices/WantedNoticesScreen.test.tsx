@@ -5,7 +5,7 @@ import {
   createEnvironment,
   pressControl,
   renderApp,
-  settle,
+  flushUpdates,
 } from '../../../test/renderApp';
 import type { WantedNotice } from '../../api/wantedNotices';
 
@@ -54,7 +54,7 @@ it('hides a notice whose status is resolved', async () => {
 
 it('opens the description and the last-seen details offline', async () => {
   const { device } = await openNotices([buildWantedNotice()]);
-  await settle(() => device.network.setOnline(false));
+  await flushUpdates(() => device.network.setOnline(false));
 
   await pressControl(/^Petar Primjerić/);
 
@@ -82,9 +82,9 @@ it.each([1, 2])('opens a report that names the notice at font scale %s', async f
 describe('a notice that is resolved while it is open', () => {
   async function resolveOpenNotice() {
     const environment = await openNotice();
-    await settle(() => environment.device.lifecycle.setForeground(false));
+    await flushUpdates(() => environment.device.lifecycle.setForeground(false));
     environment.server.setReply('GET /wanted-notices', { body: { items: [] } });
-    await settle(() => environment.device.lifecycle.setForeground(true));
+    await flushUpdates(() => environment.device.lifecycle.setForeground(true));
     return environment;
   }
 

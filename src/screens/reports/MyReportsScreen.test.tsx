@@ -8,13 +8,13 @@ import {
   buildSentReport,
   listStoredReports,
 } from '../../../test/builders/reports';
-import { pressControl, relaunchApp, settle } from '../../../test/renderApp';
+import { pressControl, relaunchApp, flushUpdates } from '../../../test/renderApp';
 import { createReportEnvironment, openMyReports } from '../../../test/reportSteps';
 import { getReportKey } from '../../stores/reportStorage';
 
 const getCard = (name: RegExp) => screen.getByRole('button', { name });
 const pullToRefresh = () =>
-  settle(() => screen.UNSAFE_getAllByType(RefreshControl).at(-1).props.onRefresh());
+  flushUpdates(() => screen.UNSAFE_getAllByType(RefreshControl).at(-1).props.onRefresh());
 
 function openOffline(...reports) {
   const environment = createReportEnvironment(...reports);

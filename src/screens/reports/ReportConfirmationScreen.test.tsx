@@ -7,7 +7,7 @@ import {
   REPORT_TEXT,
 } from '../../../test/builders/reports';
 import { buildErrorReply } from '../../../test/fakes/startFakeServer';
-import { advanceTime, enterText, pressControl, settle } from '../../../test/renderApp';
+import { advanceTime, enterText, pressControl, flushUpdates } from '../../../test/renderApp';
 import { openCrimeForm, submitDescription } from '../../../test/reportSteps';
 
 const expectHeading = (name: string) =>
@@ -22,7 +22,7 @@ async function submitWithReply(reply) {
 
 async function submitOffline() {
   const environment = await openCrimeForm();
-  await settle(() => environment.device.network.setOnline(false));
+  await flushUpdates(() => environment.device.network.setOnline(false));
   await submitDescription();
   return environment;
 }
@@ -61,7 +61,7 @@ it('returns to Home on Done', async () => {
 it('shows the upload progress', async () => {
   const { server } = await submitWithReply('hang');
 
-  await settle(() => server.getRequests('POST /reports')[0].reportUploadProgress(0.42));
+  await flushUpdates(() => server.getRequests('POST /reports')[0].reportUploadProgress(0.42));
 
   expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({ now: 42 });
 });
@@ -69,7 +69,7 @@ it('shows the upload progress', async () => {
 it('does not show a fully uploaded report as sent before the reply', async () => {
   const { server } = await submitWithReply('hang');
 
-  await settle(() => server.getRequests('POST /reports')[0].reportUploadProgress(1));
+  await flushUpdates(() => server.getRequests('POST /reports')[0].reportUploadProgress(1));
 
   expect(screen.getByText('Waiting for confirmation…')).toBeOnTheScreen();
 });
@@ -83,7 +83,7 @@ it('says that the police do not have a report that was submitted offline', async
 it('turns from queued into sent at reconnect', async () => {
   const { device } = await submitOffline();
 
-  await settle(() => device.network.setOnline(true));
+  await flushUpdates(() => device.network.setOnline(true));
 
   expectHeading('Report sent');
 });

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildReport, REPORT_TEXT } from '../../../test/builders/reports';
-import { advanceTime, enterText, pressControl, settle } from '../../../test/renderApp';
+import { advanceTime, enterText, pressControl, flushUpdates } from '../../../test/renderApp';
 import { createReportEnvironment, openCrimeForm, openMyReports } from '../../../test/reportSteps';
 
 const WRITE_DURATION_MS = 1000;
@@ -10,7 +10,7 @@ it('opens one form when a draft is tapped twice', async () => {
   await openMyReports(createReportEnvironment(buildReport({ status: 'draft' })));
   const card = screen.getByRole('button', { name: new RegExp(REPORT_TEXT) });
 
-  await settle(() => {
+  await flushUpdates(() => {
     fireEvent.press(card);
     fireEvent.press(card);
   });

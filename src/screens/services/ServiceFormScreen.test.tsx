@@ -7,7 +7,13 @@ import {
   createEnvironmentWithServices,
   publishServices,
 } from '../../../test/builders/services';
-import { enterText, pressControl, relaunchApp, renderApp, settle } from '../../../test/renderApp';
+import {
+  enterText,
+  pressControl,
+  relaunchApp,
+  renderApp,
+  flushUpdates,
+} from '../../../test/renderApp';
 
 const NOTE = buildField({ required: true });
 const PHONE = buildField({ name: 'phone', type: 'phone', label: 'Phone', required: true });
@@ -82,7 +88,7 @@ it("submits the chosen date as the phone's calendar day", async () => {
   const environment = await openForm(LOSS_DATE);
   await pressControl('Date: Choose a date');
   fireEvent(screen.getByTestId('date-picker'), 'confirm', new Date(2027, 0, 8, 23, 30));
-  await settle();
+  await flushUpdates();
 
   const [submission] = await submitForm(environment);
 
@@ -145,8 +151,8 @@ it('keeps an open form when its service is paused', async () => {
   await enterText('Note', 'Lost on a bus');
   publishServices(environment, buildFormService([NOTE], { status: 'paused' }));
 
-  await settle(() => environment.device.lifecycle.setForeground(false));
-  await settle(() => environment.device.lifecycle.setForeground(true));
+  await flushUpdates(() => environment.device.lifecycle.setForeground(false));
+  await flushUpdates(() => environment.device.lifecycle.setForeground(true));
 
   expect(screen.getByLabelText('Note')).toHaveDisplayValue('Lost on a bus');
 });

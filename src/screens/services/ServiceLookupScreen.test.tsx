@@ -5,7 +5,13 @@ import {
   publishServices,
 } from '../../../test/builders/services';
 import { buildErrorReply } from '../../../test/fakes/startFakeServer';
-import { advanceTime, enterText, pressControl, renderApp, settle } from '../../../test/renderApp';
+import {
+  advanceTime,
+  enterText,
+  pressControl,
+  renderApp,
+  flushUpdates,
+} from '../../../test/renderApp';
 
 const LOOKUP_ROUTE = 'POST /services/document-ready/lookup';
 
@@ -94,7 +100,7 @@ it.each([
 
 it('explains that the phone is offline', async () => {
   const { device } = await openLookup(FOUND_REPLY);
-  await settle(() => device.network.setOnline(false));
+  await flushUpdates(() => device.network.setOnline(false));
 
   await submitNumber();
 

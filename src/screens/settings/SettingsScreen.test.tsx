@@ -5,7 +5,7 @@ import {
   pressControl,
   relaunchApp,
   renderApp,
-  settle,
+  flushUpdates,
 } from '../../../test/renderApp';
 
 const STATION_NAMES = { cyrillic: 'Управа Добој', latin: 'Doboj directorate' };
@@ -53,7 +53,7 @@ it("reloads the server's content in the new script", async () => {
 
 it('keeps cached content visible when the script changes offline', async () => {
   const { device } = await openSettings();
-  await settle(() => device.network.setOnline(false));
+  await flushUpdates(() => device.network.setOnline(false));
 
   await openUnitsInCyrillic();
 
@@ -103,7 +103,7 @@ it('shows the last sync', async () => {
 
 it('says why a sync failed', async () => {
   const { device } = await openSettings();
-  await settle(() => device.network.setOnline(false));
+  await flushUpdates(() => device.network.setOnline(false));
 
   await pressControl(/^Last sync/);
 

@@ -6,7 +6,7 @@ import {
   enterText,
   pressControl,
   renderApp,
-  settle,
+  flushUpdates,
 } from '../../../test/renderApp';
 import { MAP_LOAD_TIMEOUT_MS } from './UnitMap';
 
@@ -61,7 +61,7 @@ describe('list', () => {
   it('keeps the rows under the offline banner', async () => {
     const { device } = await openStations();
 
-    await settle(() => device.network.setOnline(false));
+    await flushUpdates(() => device.network.setOnline(false));
 
     expect(screen.getByText('Offline – last updated at 02:41')).toBeOnTheScreen();
     expect(listNames()).toHaveLength(3);
@@ -117,7 +117,7 @@ describe('location', () => {
   ])('%s', async (_name, lat, expected) => {
     const { device } = await openStations({ permission: 'granted' });
 
-    await settle(() => device.location.setPosition({ lat, lon: 17.191 }));
+    await flushUpdates(() => device.location.setPosition({ lat, lon: 17.191 }));
 
     expect(screen.getByText(expected)).toBeOnTheScreen();
   });
@@ -206,7 +206,7 @@ describe('detail', () => {
   it('keeps the coordinates visible when the map fails', async () => {
     await openCentarStation();
 
-    await settle(() => screen.getByTestId('map').props.onError());
+    await flushUpdates(() => screen.getByTestId('map').props.onError());
 
     expect(screen.getByText('The map is unavailable')).toBeOnTheScreen();
     expect(screen.getByText('44.7760, 17.1910')).toBeOnTheScreen();

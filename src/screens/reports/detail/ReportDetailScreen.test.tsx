@@ -15,7 +15,7 @@ import {
   enterText,
   pressControl,
   relaunchApp,
-  settle,
+  flushUpdates,
 } from '../../../../test/renderApp';
 import { createReportEnvironment, openMyReports } from '../../../../test/reportSteps';
 
@@ -170,7 +170,7 @@ describe('a sent report', () => {
 
   it('is not polled in the background', async () => {
     const { device, server } = await openDetail(buildSentReport());
-    await settle(() => device.lifecycle.setForeground(false));
+    await flushUpdates(() => device.lifecycle.setForeground(false));
     const expected = server.getRequests(STATUS_ROUTE).length;
 
     await advanceTime(120_000);

@@ -10,7 +10,7 @@ import {
   enterText,
   pressControl,
   relaunchApp,
-  settle,
+  flushUpdates,
 } from '../../../../test/renderApp';
 import { attachPhotos, openCrimeForm, submitDescription } from '../../../../test/reportSteps';
 
@@ -19,7 +19,7 @@ const toggleLocation = () => pressControl('Use my location', 'switch');
 
 async function chooseEventTime(date: Date) {
   await pressControl(/^When\?/);
-  await settle(() => screen.getByTestId('date-picker').props.onConfirm(date));
+  await flushUpdates(() => screen.getByTestId('date-picker').props.onConfirm(date));
 }
 
 describe('the description', () => {
@@ -72,7 +72,7 @@ describe('Submit', () => {
 
     fireEvent.press(button);
     fireEvent.press(button);
-    await settle();
+    await flushUpdates();
 
     expect(getSubmissions(server)).toHaveLength(1);
   });
@@ -251,7 +251,7 @@ describe('photos', () => {
   it('sends both photos after the cache is purged and the app restarts', async () => {
     const environment = await openCrimeForm();
     const { device, server } = environment;
-    await settle(() => device.network.setOnline(false));
+    await flushUpdates(() => device.network.setOnline(false));
     await attachPhotos(device, 2);
     await submitDescription();
 
