@@ -3,7 +3,7 @@ import { useId } from 'react';
 import { useInput } from 'react-admin';
 import { toTone } from '../../../src/theme/colors';
 import { Icon, type IconName } from '../components/Icon';
-import { localize, t } from '../i18n';
+import { localizeText, t } from '../i18n';
 import { COLOR_LABELS } from '../i18n/enumLabels';
 import { colors } from '../theme';
 import { PathErrors, useFormValue } from './inputs';
@@ -89,7 +89,7 @@ export function AppearanceInputs() {
         label={t('field.color')}
         swatches={Object.entries(COLOR_LABELS).map(([value, name]) => ({
           value,
-          label: localize(name),
+          label: localizeText(name),
           icon,
           color: value,
         }))}

@@ -10,7 +10,7 @@ import {
 import { get, useFormState, useWatch } from 'react-hook-form';
 import type { LocalizedText } from '../../../src/api/types';
 import { Row } from '../components/Page';
-import { localize, t, toChoices } from '../i18n';
+import { localizeText, t, toChoices } from '../i18n';
 
 /** The current value at `path`, which the caller types. */
 export function useFormValue<Value>(path: string): Value | undefined {
@@ -84,7 +84,7 @@ export function useRecordChoices<Item extends RaRecord<string>>(
     error,
   } = useGetList<Item>(resource, { filter, pagination: { page: 1, perPage: MAX_PAGE_SIZE } });
   return {
-    choices: data.map(record => ({ id: record.id, name: localize(getText(record)) })),
+    choices: data.map(record => ({ id: record.id, name: localizeText(getText(record)) })),
     isPending,
     error,
   };

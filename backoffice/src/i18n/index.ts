@@ -23,13 +23,13 @@ export function toggleLanguage() {
   location.reload();
 }
 
-export function localize(text: Partial<LocalizedText> | null | undefined): string {
+export function localizeText(text: Partial<LocalizedText> | null | undefined): string {
   return resolveText({ sr: text?.sr ?? '', en: text?.en }, language);
 }
 
 const messages = {
   ra: language === 'english' ? englishMessages.ra : serbianMessages,
-  ...Object.fromEntries(Object.entries(strings).map(([key, text]) => [key, localize(text)])),
+  ...Object.fromEntries(Object.entries(strings).map(([key, text]) => [key, localizeText(text)])),
 };
 
 export const i18nProvider = polyglotI18nProvider(
@@ -43,5 +43,5 @@ export function t(key: StringKey, parameters?: Record<string, string | number>):
 
 /** Turns a table of enumLabels.ts into the `choices` of a react-admin input. */
 export function toChoices(labels: Record<string, LocalizedText>) {
-  return Object.entries(labels).map(([id, label]) => ({ id, name: localize(label) }));
+  return Object.entries(labels).map(([id, label]) => ({ id, name: localizeText(label) }));
 }

@@ -1,7 +1,7 @@
 import { Alert, Button } from '@mui/material';
 import { LinkBase, useGetList } from 'react-admin';
 import type { Schemas } from '../../../src/api/types';
-import { localize, t } from '../i18n';
+import { localizeText, t } from '../i18n';
 import { ROLE_LABELS } from '../i18n/enumLabels';
 
 export function UnstaffedInboxWarning({ inbox }: { inbox: Schemas['Inbox'] }) {
@@ -20,7 +20,7 @@ export function UnstaffedInboxWarning({ inbox }: { inbox: Schemas['Inbox'] }) {
           </Button>
         }
       >
-        {t('accounts.unstaffed_inbox', { role: localize(ROLE_LABELS[inbox]) })}
+        {t('accounts.unstaffed_inbox', { role: localizeText(ROLE_LABELS[inbox]) })}
       </Alert>
     )
   );

@@ -4,7 +4,7 @@ import { RESOURCE_NAMES } from '../api/access';
 import { Badge } from '../components/Badge';
 import { RecordList, SelectFilter } from '../components/RecordList';
 import type { Column } from '../components/RecordTable';
-import { localize, t } from '../i18n';
+import { localizeText, t } from '../i18n';
 import { AUDIT_ACTION_LABELS } from '../i18n/enumLabels';
 import { formatDateTime } from '../i18n/format';
 
@@ -26,7 +26,7 @@ const COLUMNS: Column<Schemas['AuditEvent']>[] = [
     render: ({ action }) => (
       <Badge
         tone={action === 'delete' ? 'danger' : 'neutral'}
-        label={localize(AUDIT_ACTION_LABELS[action])}
+        label={localizeText(AUDIT_ACTION_LABELS[action])}
       />
     ),
   },

@@ -12,7 +12,7 @@ import { Columns, Row, Section } from '../components/Page';
 import { RecordList, SelectFilter } from '../components/RecordList';
 import type { Column } from '../components/RecordTable';
 import { createEditorPages } from '../forms/createEditorPages';
-import { localize, t, toChoices } from '../i18n';
+import { localizeText, t, toChoices } from '../i18n';
 import { ROLE_HINTS, ROLE_LABELS } from '../i18n/enumLabels';
 
 type Account = Schemas['StaffAccount'];
@@ -28,7 +28,7 @@ const COLUMNS: Column<Account>[] = [
           <Badge
             key={role}
             tone={role === 'internal_affairs' ? 'violet' : 'primary'}
-            label={localize(ROLE_LABELS[role])}
+            label={localizeText(ROLE_LABELS[role])}
           />
         ))}
       </Stack>
@@ -59,9 +59,9 @@ function AccountList() {
 function renderRole({ id }: { id: Schemas['Role'] }) {
   return (
     <Stack component="span" sx={{ py: 0.75 }}>
-      {localize(ROLE_LABELS[id])}
+      {localizeText(ROLE_LABELS[id])}
       <Typography variant="caption" color="textSecondary">
-        {localize(ROLE_HINTS[id])}
+        {localizeText(ROLE_HINTS[id])}
       </Typography>
     </Stack>
   );

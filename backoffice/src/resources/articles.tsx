@@ -8,7 +8,7 @@ import { createEditorPages } from '../forms/createEditorPages';
 import { AttachmentListInput, ImageListInput } from '../forms/fileInputs';
 import { EnumInput, LocalizedInput } from '../forms/inputs';
 import { LocalizedRichTextInput } from '../forms/LocalizedRichTextInput';
-import { localize, t, toChoices } from '../i18n';
+import { localizeText, t, toChoices } from '../i18n';
 import { ARTICLE_STATUS_LABELS, CATEGORY_LABELS } from '../i18n/enumLabels';
 import { formatDateTime } from '../i18n/format';
 
@@ -21,14 +21,17 @@ function renderStatus({ status, published_at }: Article) {
   return (
     <Badge
       tone={status === 'published' ? 'success' : 'warning'}
-      label={localize(ARTICLE_STATUS_LABELS[status])}
+      label={localizeText(ARTICLE_STATUS_LABELS[status])}
     />
   );
 }
 
 const COLUMNS: Column<Article>[] = [
-  { label: t('field.title'), isWide: true, render: article => localize(article.title) },
-  { label: t('field.category'), render: article => localize(CATEGORY_LABELS[article.category]) },
+  { label: t('field.title'), isWide: true, render: article => localizeText(article.title) },
+  {
+    label: t('field.category'),
+    render: article => localizeText(CATEGORY_LABELS[article.category]),
+  },
   { label: t('field.status'), render: renderStatus },
   {
     label: t('articles.published_at'),
@@ -105,7 +108,7 @@ export const articlePages = {
   ...createEditorPages<Article>({
     Inputs: ArticleInputs,
     createTitle: t('articles.create'),
-    getTitle: article => localize(article.title),
+    getTitle: article => localizeText(article.title),
     defaultValues: { status: 'draft', category: 'news', image_urls: [], attachments: [] },
   }),
 };

@@ -8,7 +8,7 @@ import type { Column } from '../components/RecordTable';
 import { AppearanceInputs } from '../forms/AppearanceInputs';
 import { createEditorPages } from '../forms/createEditorPages';
 import { DEFAULT_SORT, LocalizedInput, SortInput } from '../forms/inputs';
-import { localize, t } from '../i18n';
+import { localizeText, t } from '../i18n';
 
 type EmergencyNumber = Schemas['StaffEmergencyNumber'];
 
@@ -25,7 +25,7 @@ const COLUMNS: Column<EmergencyNumber>[] = [
     label: t('field.name'),
     isWide: true,
     render: ({ icon, color, label }) => (
-      <IconLabel name={icon} color={color} label={localize(label)} />
+      <IconLabel name={icon} color={color} label={localizeText(label)} />
     ),
   },
   { label: t('emergency-numbers.purpose'), render: entry => <PoliceBadge id={entry.id} /> },
@@ -56,7 +56,7 @@ export const emergencyNumberPages = {
   ...createEditorPages<EmergencyNumber>({
     Inputs: EmergencyNumberInputs,
     createTitle: t('emergency-numbers.create'),
-    getTitle: entry => localize(entry.label),
+    getTitle: entry => localizeText(entry.label),
     defaultValues: { icon: 'call', color: 'primary', sort: DEFAULT_SORT },
     // An absent order would be stored as 0, and make this the police number.
     transform: entry => ({ ...entry, sort: entry.sort ?? DEFAULT_SORT }),

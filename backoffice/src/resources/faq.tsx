@@ -5,13 +5,13 @@ import type { Column } from '../components/RecordTable';
 import { createEditorPages } from '../forms/createEditorPages';
 import { DEFAULT_SORT, LocalizedInput, SortInput } from '../forms/inputs';
 import { LocalizedRichTextInput } from '../forms/LocalizedRichTextInput';
-import { localize, t } from '../i18n';
+import { localizeText, t } from '../i18n';
 
 type FaqItem = Schemas['StaffFaqItem'];
 
 const COLUMNS: Column<FaqItem>[] = [
-  { label: t('faq.question'), isWide: true, render: item => localize(item.question) },
-  { label: t('faq.topic'), render: item => localize(item.topic) },
+  { label: t('faq.question'), isWide: true, render: item => localizeText(item.question) },
+  { label: t('faq.topic'), render: item => localizeText(item.topic) },
   { label: t('field.sort'), render: item => item.sort },
 ];
 
@@ -31,7 +31,7 @@ export const faqPages = {
   ...createEditorPages<FaqItem>({
     Inputs: FaqInputs,
     createTitle: t('faq.create'),
-    getTitle: item => localize(item.question),
+    getTitle: item => localizeText(item.question),
     defaultValues: { sort: DEFAULT_SORT },
   }),
 };

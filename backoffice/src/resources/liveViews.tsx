@@ -5,14 +5,14 @@ import { RecordList } from '../components/RecordList';
 import type { Column } from '../components/RecordTable';
 import { createEditorPages } from '../forms/createEditorPages';
 import { DEFAULT_SORT, EnumInput, LocalizedInput, SortInput, useFormValue } from '../forms/inputs';
-import { localize, t } from '../i18n';
+import { localizeText, t } from '../i18n';
 import { LIVE_VIEW_KIND_LABELS } from '../i18n/enumLabels';
 
 type LiveView = Schemas['StaffLiveView'];
 
 const COLUMNS: Column<LiveView>[] = [
-  { label: t('field.name'), isWide: true, render: view => localize(view.title) },
-  { label: t('field.kind'), render: view => localize(LIVE_VIEW_KIND_LABELS[view.kind]) },
+  { label: t('field.name'), isWide: true, render: view => localizeText(view.title) },
+  { label: t('field.kind'), render: view => localizeText(LIVE_VIEW_KIND_LABELS[view.kind]) },
   { label: t('field.url'), isWide: true, render: view => view.stream_url },
 ];
 
@@ -42,7 +42,7 @@ export const liveViewPages = {
   ...createEditorPages<LiveView>({
     Inputs: LiveViewInputs,
     createTitle: t('live-views.create'),
-    getTitle: view => localize(view.title),
+    getTitle: view => localizeText(view.title),
     defaultValues: { kind: 'jpeg_refresh', refresh_s: 10, sort: DEFAULT_SORT },
     transform: view => (view.kind === 'jpeg_refresh' ? view : { ...view, refresh_s: undefined }),
   }),

@@ -5,16 +5,16 @@ import { RecordList } from '../components/RecordList';
 import type { Column } from '../components/RecordTable';
 import { createEditorPages } from '../forms/createEditorPages';
 import { DEFAULT_SORT, LocalizedInput, SortInput } from '../forms/inputs';
-import { localize, t } from '../i18n';
+import { localizeText, t } from '../i18n';
 
 type MediaContact = Schemas['StaffMediaContact'];
 
 const COLUMNS: Column<MediaContact>[] = [
-  { label: t('media-contacts.role'), isWide: true, render: contact => localize(contact.role) },
+  { label: t('media-contacts.role'), isWide: true, render: contact => localizeText(contact.role) },
   {
     label: t('media-contacts.person'),
     isWide: true,
-    render: contact => localize(contact.person_title),
+    render: contact => localizeText(contact.person_title),
   },
   { label: t('field.phone'), render: contact => contact.phone },
   { label: t('field.email'), render: contact => contact.email },
@@ -44,7 +44,7 @@ export const mediaContactPages = {
   ...createEditorPages<MediaContact>({
     Inputs: MediaContactInputs,
     createTitle: t('media-contacts.create'),
-    getTitle: contact => localize(contact.role),
+    getTitle: contact => localizeText(contact.role),
     defaultValues: { sort: DEFAULT_SORT },
   }),
 };

@@ -4,12 +4,12 @@ import { RecordList } from '../components/RecordList';
 import type { Column } from '../components/RecordTable';
 import { createEditorPages } from '../forms/createEditorPages';
 import { DEFAULT_SORT, LocalizedInput, SortInput } from '../forms/inputs';
-import { localize, t } from '../i18n';
+import { localizeText, t } from '../i18n';
 
 type ServiceGroup = Schemas['StaffServiceGroup'];
 
 const COLUMNS: Column<ServiceGroup>[] = [
-  { label: t('field.name'), isWide: true, render: group => localize(group.title) },
+  { label: t('field.name'), isWide: true, render: group => localizeText(group.title) },
   { label: t('field.sort'), render: group => group.sort },
 ];
 
@@ -27,7 +27,7 @@ export const serviceGroupPages = {
   ...createEditorPages<ServiceGroup>({
     Inputs: ServiceGroupInputs,
     createTitle: t('service-groups.create'),
-    getTitle: group => localize(group.title),
+    getTitle: group => localizeText(group.title),
     defaultValues: { sort: DEFAULT_SORT },
   }),
 };

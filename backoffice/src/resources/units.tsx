@@ -6,23 +6,23 @@ import { RecordList, SelectFilter } from '../components/RecordList';
 import type { Column } from '../components/RecordTable';
 import { createEditorPages } from '../forms/createEditorPages';
 import { EnumInput, LocalizedInput, RecordSelectInput, useFormValue } from '../forms/inputs';
-import { localize, t, toChoices } from '../i18n';
+import { localizeText, t, toChoices } from '../i18n';
 import { UNIT_TYPE_LABELS } from '../i18n/enumLabels';
 
 type PoliceUnit = Schemas['StaffPoliceUnit'];
 
 const COLUMNS: Column<PoliceUnit>[] = [
-  { label: t('field.name'), isWide: true, render: unit => localize(unit.name) },
+  { label: t('field.name'), isWide: true, render: unit => localizeText(unit.name) },
   {
     label: t('field.kind'),
     render: ({ type }) => (
       <Badge
         tone={type === 'directorate' ? 'primary' : 'neutral'}
-        label={localize(UNIT_TYPE_LABELS[type])}
+        label={localizeText(UNIT_TYPE_LABELS[type])}
       />
     ),
   },
-  { label: t('units.address'), isWide: true, render: unit => localize(unit.address) },
+  { label: t('units.address'), isWide: true, render: unit => localizeText(unit.address) },
   { label: t('field.phone'), render: unit => unit.phone },
 ];
 
@@ -74,7 +74,7 @@ export const unitPages = {
   ...createEditorPages<PoliceUnit>({
     Inputs: UnitInputs,
     createTitle: t('units.create'),
-    getTitle: unit => localize(unit.name),
+    getTitle: unit => localizeText(unit.name),
     defaultValues: { type: 'station' },
     transform: unit => (unit.type === 'station' ? unit : { ...unit, parent_id: undefined }),
   }),

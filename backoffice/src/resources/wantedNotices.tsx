@@ -7,22 +7,22 @@ import type { Column } from '../components/RecordTable';
 import { createEditorPages } from '../forms/createEditorPages';
 import { PhotoInput } from '../forms/fileInputs';
 import { EnumInput, LocalizedInput } from '../forms/inputs';
-import { localize, t, toChoices } from '../i18n';
+import { localizeText, t, toChoices } from '../i18n';
 import { NOTICE_KIND_LABELS, NOTICE_STATUS_LABELS } from '../i18n/enumLabels';
 import { formatDate } from '../i18n/format';
 
 type WantedNotice = Schemas['StaffWantedNotice'];
 
 const COLUMNS: Column<WantedNotice>[] = [
-  { label: t('field.full_name'), isWide: true, render: notice => localize(notice.full_name) },
+  { label: t('field.full_name'), isWide: true, render: notice => localizeText(notice.full_name) },
   { label: t('wanted-notices.birth_year'), render: notice => notice.birth_year },
-  { label: t('field.kind'), render: notice => localize(NOTICE_KIND_LABELS[notice.kind]) },
+  { label: t('field.kind'), render: notice => localizeText(NOTICE_KIND_LABELS[notice.kind]) },
   {
     label: t('field.status'),
     render: ({ status }) => (
       <Badge
         tone={status === 'active' ? 'primary' : 'neutral'}
-        label={localize(NOTICE_STATUS_LABELS[status])}
+        label={localizeText(NOTICE_STATUS_LABELS[status])}
       />
     ),
   },
@@ -89,7 +89,7 @@ export const wantedNoticePages = {
   ...createEditorPages<WantedNotice>({
     Inputs: WantedNoticeInputs,
     createTitle: t('wanted-notices.create'),
-    getTitle: notice => localize(notice.full_name),
+    getTitle: notice => localizeText(notice.full_name),
     defaultValues: { kind: 'missing', status: 'active' },
   }),
 };

@@ -23,31 +23,34 @@ export function useDeliveryDescription(report: Report): DeliveryDescription {
   const { t } = useTranslation();
   const { formatTime } = useDateFormatter();
   const { status, receipt, deliveryError, wasAttempted, nextAttemptAt } = report;
-  const describe = (title: string, explanation: string) => ({
+  const buildDescription = (title: string, explanation: string) => ({
     ...STATUS_APPEARANCES[status],
     title,
     explanation,
   });
 
   if (receipt?.isEarlierVersion) {
-    const text = describe(t('reports.earlierVersionTitle'), t('reports.earlierVersionHint'));
+    const text = buildDescription(
+      t('reports.earlierVersionTitle'),
+      t('reports.earlierVersionHint'),
+    );
     return { ...text, icon: 'information-circle', tone: 'primary' };
   }
   if (status === 'sent') {
     const hint = t(isAnonymous(report) ? 'reports.sentAnonymouslyHint' : 'reports.sentHint');
-    return describe(t('reports.sentTitle'), hint);
+    return buildDescription(t('reports.sentTitle'), hint);
   }
   if (status === 'sending') {
-    return describe(t('reports.sendingTitle'), t('reports.sendingHint'));
+    return buildDescription(t('reports.sendingTitle'), t('reports.sendingHint'));
   }
   if (status === 'failed') {
     const { title, explanation } = describeFailure(deliveryError, t);
-    return describe(title, explanation);
+    return buildDescription(title, explanation);
   }
   if (deliveryError?.reason === 'rate_limited') {
     const hint = t('reports.rateLimitedHint', { time: formatTime(nextAttemptAt) });
-    return { ...describe(t('common.rateLimitedTitle'), hint), icon: 'hourglass' };
+    return { ...buildDescription(t('common.rateLimitedTitle'), hint), icon: 'hourglass' };
   }
   const hint = t(wasAttempted ? 'reports.queuedUnconfirmedHint' : 'reports.queuedHint');
-  return describe(t('reports.queuedTitle'), hint);
+  return buildDescription(t('reports.queuedTitle'), hint);
 }

@@ -33,7 +33,7 @@ export function SmsForm({ config }: { config: KindConfig<'sms'> }) {
       ],
     });
   }
-  const submit = () => void handleSubmit(openComposer)();
+  const submitForm = () => void handleSubmit(openComposer)();
 
   return (
     <>
@@ -44,7 +44,7 @@ export function SmsForm({ config }: { config: KindConfig<'sms'> }) {
           type="identifier"
           label={config.param_hint}
           validate={input => validateSmsParameter(input, config)}
-          returnKey={{ type: 'send', onPress: submit }}
+          returnKey={{ type: 'send', onPress: submitForm }}
         />
       )}
       <SmsPreview message={message} shortNumber={config.short_number} />
@@ -57,7 +57,7 @@ export function SmsForm({ config }: { config: KindConfig<'sms'> }) {
         icon="send"
         label={t('services.smsSend')}
         isDisabled={!!config.param_hint && parameter.trim() === ''}
-        onPress={submit}
+        onPress={submitForm}
       />
     </>
   );

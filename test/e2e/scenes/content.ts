@@ -9,8 +9,8 @@ function getFirst<Item>(items: Item[]): Item {
 
 export const contentScenarios: Scenarios = {
   async news(driver) {
-    const { t, app, page, localize, pressControl, findControl, goBack, markScene } = driver;
-    const title = localize(getFirst(articles).title);
+    const { t, app, page, localizeText, pressControl, findControl, goBack, markScene } = driver;
+    const title = localizeText(getFirst(articles).title);
     await driver.launch();
     await pressControl(t('common.tabNews'), 'tab');
     await markScene('news', findControl(title));
@@ -22,12 +22,12 @@ export const contentScenarios: Scenarios = {
     await markScene('news-offline', findControl(title));
     await app.setOffline(false);
     await pressControl(t('news.mediaContacts'));
-    await markScene('news-media-contacts', localize(getFirst(mediaContacts).role));
+    await markScene('news-media-contacts', localizeText(getFirst(mediaContacts).role));
   },
 
   async 'wanted notices'(driver) {
-    const { t, localize, pressControl, markScene } = driver;
-    const name = localize(getFirst(wantedNotices).full_name);
+    const { t, localizeText, pressControl, markScene } = driver;
+    const name = localizeText(getFirst(wantedNotices).full_name);
     await driver.launch();
     await driver.openService('wanted-notices');
     await markScene('notices', name);
@@ -37,8 +37,8 @@ export const contentScenarios: Scenarios = {
     await markScene('notices-report', t('reportForm.linkedNotice'));
   },
 
-  async faq({ t, page, localize, launch, openService, pressControl, findControl, markScene }) {
-    const question = localize(getFirst(faqItems).question);
+  async faq({ t, page, localizeText, launch, openService, pressControl, findControl, markScene }) {
+    const question = localizeText(getFirst(faqItems).question);
     await launch();
     await openService('faq');
     await pressControl(question);

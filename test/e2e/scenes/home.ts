@@ -7,16 +7,16 @@ const GROUP_TITLES = {
 
 export const homeScenarios: Scenarios = {
   async home(driver) {
-    const { t, localize, findText, scrollTo, markScene, searchHome } = driver;
+    const { t, localizeText, findText, scrollTo, markScene, searchHome } = driver;
     await driver.launch();
     await markScene('home', t('home.greeting'));
     await scrollTo(findText(t('news.latest')));
     await markScene('home-latest', t('news.latest'));
     for (const [name, title] of Object.entries(GROUP_TITLES)) {
-      await scrollTo(findText(localize(title)));
-      await markScene(`home-${name}`, localize(title));
+      await scrollTo(findText(localizeText(title)));
+      await markScene(`home-${name}`, localizeText(title));
     }
-    await searchHome(localize({ sr: 'казн', en: 'fine' }));
+    await searchHome(localizeText({ sr: 'казн', en: 'fine' }));
     await markScene('home-search', t('home.matchingServices'));
     await searchHome('xyz');
     await markScene('home-search-empty', t('common.noResults'));

@@ -15,19 +15,19 @@ async function addPhotos({ t, page, pressControl }: SceneDriver, fileNames: stri
   await (await fileChooser).setFiles(fileNames.map(name => path.join(ASSETS_DIRECTORY, name)));
 }
 
-async function startCrimeReport({ t, localize, openService, enterText }: SceneDriver) {
+async function startCrimeReport({ t, localizeText, openService, enterText }: SceneDriver) {
   await openService('crime-report');
-  await enterText(t('reportForm.description'), localize(DESCRIPTION));
+  await enterText(t('reportForm.description'), localizeText(DESCRIPTION));
 }
 
 export const reportFormScenarios: Scenarios = {
   async 'crime report'(driver) {
-    const { t, page, localize, enterText, pressControl, findControl, markScene } = driver;
+    const { t, page, localizeText, enterText, pressControl, findControl, markScene } = driver;
     await driver.launch();
     await driver.openService('crime-report');
     await markScene('crime-empty', t('reportForm.description'));
-    await enterText(t('reportForm.description'), localize(DESCRIPTION));
-    await enterText(t('reportForm.place'), localize(LOCATION_TEXT));
+    await enterText(t('reportForm.description'), localizeText(DESCRIPTION));
+    await enterText(t('reportForm.place'), localizeText(LOCATION_TEXT));
     await pressControl(t('reportForm.eventTime'));
     await markScene('crime-date-picker', page.getByRole('dialog'));
     const eventTime = format(subDays(new Date(), 2), "yyyy-MM-dd'T22:30'");
@@ -75,24 +75,24 @@ export const reportFormScenarios: Scenarios = {
   },
 
   async 'corruption report'(driver) {
-    const { t, localize, pressControl, markScene } = driver;
+    const { t, localizeText, pressControl, markScene } = driver;
     await driver.launch();
     await driver.openService('corruption-report');
     await markScene('corruption-form', t('reportForm.internalAffairsOnly'));
     await pressControl(t('reports.subkind_other'), 'radio');
-    await driver.enterText(t('reportForm.description'), localize(DESCRIPTION));
+    await driver.enterText(t('reportForm.description'), localizeText(DESCRIPTION));
     driver.stub.addFault({ path: '/v1/reports', status: 400 });
     await driver.submitForm();
     await markScene('confirmation-rejected', t('reports.rejectedTitle'));
   },
 
   async complaint(driver) {
-    const { t, page, localize, enterText, pressControl, markScene } = driver;
+    const { t, page, localizeText, enterText, pressControl, markScene } = driver;
     await driver.launch();
     await driver.openService('feedback');
     await pressControl(t('reports.subkind_complaint'), 'radio');
     await markScene('feedback-form', t('reportForm.feedbackType'));
-    await enterText(t('reportForm.feedbackText'), localize(DESCRIPTION));
+    await enterText(t('reportForm.feedbackText'), localizeText(DESCRIPTION));
     await pressControl(t('reportForm.unit'));
     await markScene('feedback-units', page.getByRole('dialog'));
     await pressControl(t('common.close'));

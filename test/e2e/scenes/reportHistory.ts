@@ -27,14 +27,16 @@ const TEXTS = {
 
 const getPastTime = (ageHours: number) => subHours(new Date(), ageHours);
 
-function buildAnsweredReport({ localize }: SceneDriver) {
+function buildAnsweredReport({ localizeText }: SceneDriver) {
   const created_at = getPastTime(36).toISOString();
   return buildSentReport({
     kind: 'corruption',
     editedAt: getPastTime(84).getTime(),
-    values: { subkind: 'procurement', text: localize(TEXTS.corruption) },
+    values: { subkind: 'procurement', text: localizeText(TEXTS.corruption) },
     review: {
-      ...buildReview({ messages: [buildMessage({ text: localize(TEXTS.question), created_at })] }),
+      ...buildReview({
+        messages: [buildMessage({ text: localizeText(TEXTS.question), created_at })],
+      }),
       status_history: [
         { status: 'received', changed_at: getPastTime(84).toISOString() },
         { status: 'in_review', changed_at: getPastTime(62).toISOString() },
@@ -44,8 +46,8 @@ function buildAnsweredReport({ localize }: SceneDriver) {
 }
 
 /** One report in each status that lasts, newest first. */
-function buildHistory({ localize }: SceneDriver) {
-  const values = { text: localize(TEXTS.crime) };
+function buildHistory({ localizeText }: SceneDriver) {
+  const values = { text: localizeText(TEXTS.crime) };
   const nextAttemptAt = getPastTime(-1).getTime();
   return [
     buildFailedReport({ values }),
@@ -95,14 +97,14 @@ export const reportHistoryScenarios: Scenarios = {
 
   async 'reports that need an edit'({
     t,
-    localize,
+    localizeText,
     launch,
     goBack,
     findText,
     scrollTo,
     markScene,
   }) {
-    const text = localize(TEXTS.crime);
+    const text = localizeText(TEXTS.crime);
     const receipt = { reference: REFERENCE, confirmedAt: Date.now(), isEarlierVersion: true };
     const deliveryError = { reason: 'photo_missing' } as const;
     await launch({
@@ -122,14 +124,14 @@ export const reportHistoryScenarios: Scenarios = {
   },
 
   async 'police reply'(driver) {
-    const { t, stub, localize, findText, markScene } = driver;
+    const { t, stub, localizeText, findText, markScene } = driver;
     const report = buildAnsweredReport(driver);
     stub.addFault({ path: '/v1/report-status', body: report.review });
     await driver.launch({ reports: [report] });
     await findText(t('reports.home_new_reply')).click();
-    await markScene('report-reply', localize(TEXTS.question));
+    await markScene('report-reply', localizeText(TEXTS.question));
     stub.addFault({ path: '/v1/report-messages', status: 500 });
-    await driver.enterText(t('reports.writeReply'), localize(TEXTS.reply));
+    await driver.enterText(t('reports.writeReply'), localizeText(TEXTS.reply));
     await driver.pressControl(t('reports.sendReply'));
     await markScene('report-reply-unsent', t('common.unreachableTitle'));
   },

@@ -43,7 +43,7 @@ export function createSceneDriver({ app, stub, language, fontScale, onScene }: S
   page.on('requestfinished', request => pendingRequests.delete(request));
   page.on('requestfailed', request => pendingRequests.delete(request));
 
-  const localize = (text: LocalizedText) => resolveText(text, language);
+  const localizeText = (text: LocalizedText) => resolveText(text, language);
   const findText = (text: string) => page.getByText(text).filter({ visible: true }).last();
   const findControl = (label: string, role: 'button' | 'radio' | 'switch' | 'tab' = 'button') =>
     page.getByRole(role, { name: matchLabel(label) }).last();
@@ -92,8 +92,8 @@ export function createSceneDriver({ app, stub, language, fontScale, onScene }: S
   async function openService(serviceId: string) {
     const service = services.find(({ id }) => id === serviceId);
     if (!service) throw new Error(`serviceId "${serviceId}" is not in the stub's registry`);
-    await searchHome(localize(service.title));
-    await findControl(localize(service.title)).click();
+    await searchHome(localizeText(service.title));
+    await findControl(localizeText(service.title)).click();
   }
 
   /** Scrolls `target` to the top, first scrolling down until a virtualized list renders it. */
@@ -123,7 +123,7 @@ export function createSceneDriver({ app, stub, language, fontScale, onScene }: S
     page,
     stub,
     t,
-    localize,
+    localizeText,
     findText,
     findControl,
     skeleton: page.getByRole('progressbar', { name: t('common.loading') }),

@@ -13,25 +13,25 @@ const LABELS = {
 };
 
 /** Serves the demo registry with `overrides` applied to the services that it names by id. */
-function overrideServices({ stub, localize }: SceneDriver, overrides: Record<string, object>) {
+function overrideServices({ stub, localizeText }: SceneDriver, overrides: Record<string, object>) {
   const groups = registry.groups.map(group => ({
     ...group,
     services: group.services.map(service => ({ ...service, ...overrides[service.id as string] })),
   }));
   const json = JSON.stringify({ groups }, (_key, value: Partial<LocalizedText> | null) =>
-    value?.sr ? localize({ ...value, sr: value.sr }) : value,
+    value?.sr ? localizeText({ ...value, sr: value.sr }) : value,
   );
   stub.addFault({ path: '/v1/services', body: JSON.parse(json) });
 }
 
 export const serviceScenarios: Scenarios = {
-  async 'sms services'({ t, page, localize, launch, openService, enterText, markScene }) {
+  async 'sms services'({ t, page, localizeText, launch, openService, enterText, markScene }) {
     await launch({ parameters: { links: 'unavailable' } });
     await openService('penalty-points');
-    await enterText(localize(LABELS.licenceNumber), '7T');
+    await enterText(localizeText(LABELS.licenceNumber), '7T');
     await page.keyboard.press('Enter');
     await markScene('sms-validation', t('fieldErrors.invalid_format'));
-    await enterText(localize(LABELS.licenceNumber), '7T2K04418');
+    await enterText(localizeText(LABELS.licenceNumber), '7T2K04418');
     await markScene('sms', 'BODOVI 7T2K04418');
     await page
       .getByRole('button', { name: t('services.smsSend') })
@@ -42,14 +42,14 @@ export const serviceScenarios: Scenarios = {
 
   async 'registry lookup'({
     t,
-    localize,
+    localizeText,
     launch,
     openService,
     enterText,
     pressControl,
     markScene,
   }) {
-    const label = localize(LABELS.applicationNumber);
+    const label = localizeText(LABELS.applicationNumber);
     await launch();
     await openService('document-ready');
     await markScene('service-lookup', label);
@@ -62,22 +62,22 @@ export const serviceScenarios: Scenarios = {
   },
 
   async 'registry form'(driver) {
-    const { t, page, localize, enterText, pressControl, markScene } = driver;
+    const { t, page, localizeText, enterText, pressControl, markScene } = driver;
     await driver.launch();
     await driver.openService('lost-document');
     await driver.submitForm();
     await markScene('service-form-errors', t('fieldErrors.choice_required'));
-    await pressControl(localize(LABELS.documentType));
+    await pressControl(localizeText(LABELS.documentType));
     await pressControl(t('checks.id_card'), 'radio');
-    await pressControl(localize(LABELS.isNumberKnown), 'switch');
-    await enterText(localize(LABELS.documentNumber), sampleInputs.invalidDocument.doc_number);
-    await pressControl(localize(LABELS.lossDate));
+    await pressControl(localizeText(LABELS.isNumberKnown), 'switch');
+    await enterText(localizeText(LABELS.documentNumber), sampleInputs.invalidDocument.doc_number);
+    await pressControl(localizeText(LABELS.lossDate));
     await page
       .getByRole('dialog')
       .getByRole('button', { name: t('common.confirm') })
       .click();
     await enterText(t('reportForm.contactPhone'), '065 000 123');
-    await markScene('service-form', localize(LABELS.documentNumber));
+    await markScene('service-form', localizeText(LABELS.documentNumber));
     await driver.submitForm();
     await pressControl(t('reports.viewReport'));
     await markScene('service-form-report', t('reports.progress'));

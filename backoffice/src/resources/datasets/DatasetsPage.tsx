@@ -9,7 +9,7 @@ import { DetailList } from '../../components/DetailList';
 import { Icon } from '../../components/Icon';
 import { Columns, PageHeader, Section } from '../../components/Page';
 import { ErrorState, LoadingState } from '../../components/states';
-import { localize, t } from '../../i18n';
+import { localizeText, t } from '../../i18n';
 import { DOCUMENT_TYPE_LABELS } from '../../i18n/enumLabels';
 import { formatCount, formatDateTime } from '../../i18n/format';
 import { ImportDialog } from './ImportDialog';
@@ -52,7 +52,7 @@ function DatasetSection({ dataset }: { dataset: Dataset }) {
           <DetailList
             minWidth={220}
             details={dataset.lists.map(list => ({
-              label: localize(DOCUMENT_TYPE_LABELS[list.doc_type]),
+              label: localizeText(DOCUMENT_TYPE_LABELS[list.doc_type]),
               value: (
                 <>
                   {formatCount(list.row_count)}

@@ -4,7 +4,7 @@ import { useSession } from '../../api/session';
 import { DetailList } from '../../components/DetailList';
 import { Section } from '../../components/Page';
 import { ProtectedImage } from '../../components/ProtectedImage';
-import { localize, t } from '../../i18n';
+import { localizeText, t } from '../../i18n';
 import { REVIEW_STATUS_LABELS } from '../../i18n/enumLabels';
 import { formatDateTime } from '../../i18n/format';
 import { PLAIN_TEXT_STYLE } from '../../theme';
@@ -101,7 +101,9 @@ export function ReportTimes({ report }: { report: Report }) {
           { label: t('reports.received_at'), value: formatDateTime(report.received_at) },
           // The first entry is the receipt.
           ...report.status_history.slice(1).map(({ status, changed_at }) => ({
-            label: t('reports.status_change', { status: localize(REVIEW_STATUS_LABELS[status]) }),
+            label: t('reports.status_change', {
+              status: localizeText(REVIEW_STATUS_LABELS[status]),
+            }),
             value: formatDateTime(changed_at),
           })),
         ]}

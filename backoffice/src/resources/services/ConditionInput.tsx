@@ -1,7 +1,7 @@
 import { SelectInput } from 'react-admin';
 import type { Schemas } from '../../../../src/api/types';
 import { PathErrors, useFormValue } from '../../forms/inputs';
-import { localize, t } from '../../i18n';
+import { localizeText, t } from '../../i18n';
 import type { FieldInput } from './serviceDefinition';
 
 type Condition = Schemas['FieldCondition'];
@@ -24,7 +24,7 @@ function listAnswers({ type, options = [] }: FieldInput) {
     ];
   }
   return type === 'select'
-    ? options.map(({ value, label }) => ({ value, text: localize(label) }))
+    ? options.map(({ value, label }) => ({ value, text: localizeText(label) }))
     : [];
 }
 
@@ -42,7 +42,7 @@ export function ConditionInput({ source, fieldsPath, index }: ConditionInputProp
   const choices = fields.slice(0, index).flatMap(field =>
     listAnswers(field).map(({ value, text }) => ({
       id: formatCondition({ field: field.name, equals: value }),
-      name: `${localize(field.label)}: ${text}`,
+      name: `${localizeText(field.label)}: ${text}`,
     })),
   );
   if (currentId && !choices.some(({ id }) => id === currentId)) {

@@ -12,7 +12,7 @@ import {
   SortInput,
   useFormValue,
 } from '../../forms/inputs';
-import { localize, t } from '../../i18n';
+import { localizeText, t } from '../../i18n';
 import {
   LAYOUT_LABELS,
   SERVICE_KIND_HINTS,
@@ -50,9 +50,9 @@ function KindInput() {
           }}
           label={
             <Stack component="span" sx={{ fontWeight: 500 }}>
-              {localize(SERVICE_KIND_LABELS[kind])}
+              {localizeText(SERVICE_KIND_LABELS[kind])}
               <Typography variant="caption" color="textSecondary">
-                {localize(SERVICE_KIND_HINTS[kind])}
+                {localizeText(SERVICE_KIND_HINTS[kind])}
               </Typography>
             </Stack>
           }
@@ -95,8 +95,8 @@ export function ServiceInputs() {
         />
       </Section>
       <Section
-        title={localize(SERVICE_KIND_LABELS[kind])}
-        hint={localize(SERVICE_KIND_HINTS[kind])}
+        title={localizeText(SERVICE_KIND_LABELS[kind])}
+        hint={localizeText(SERVICE_KIND_HINTS[kind])}
       >
         <ConfigInputs />
         <PathErrors paths={['config']} />

@@ -2,7 +2,7 @@ import { Box, Stack, Typography } from '@mui/material';
 import type { LocalizedText, Schemas } from '../../../../src/api/types';
 import { Icon, IconBadge } from '../../components/Icon';
 import { useFormValue } from '../../forms/inputs';
-import { localize, t } from '../../i18n';
+import { localizeText, t } from '../../i18n';
 
 const LAYOUT_STYLES = {
   row: { flexDirection: 'row', alignItems: 'center' },
@@ -13,8 +13,8 @@ const LAYOUT_STYLES = {
 /** Approximates the service's entry on the app's Home screen. */
 export function ServicePreview() {
   const layout = useFormValue<Schemas['ServiceLayout']>('layout') ?? 'row';
-  const title = localize(useFormValue<LocalizedText>('title')) || t('services.create');
-  const description = localize(useFormValue<LocalizedText>('description'));
+  const title = localizeText(useFormValue<LocalizedText>('title')) || t('services.create');
+  const description = localizeText(useFormValue<LocalizedText>('description'));
   const icon = useFormValue<string>('icon');
   const color = useFormValue<string>('color');
   return (

@@ -5,7 +5,7 @@ import { RecordList, SelectFilter } from '../../components/RecordList';
 import type { Column } from '../../components/RecordTable';
 import { createEditorPages } from '../../forms/createEditorPages';
 import { DEFAULT_SORT, useRecordChoices } from '../../forms/inputs';
-import { localize, t, toChoices } from '../../i18n';
+import { localizeText, t, toChoices } from '../../i18n';
 import { SERVICE_KIND_LABELS, SERVICE_STATUS_LABELS } from '../../i18n/serviceLabels';
 import { buildServiceInput, type ServiceValues } from './serviceDefinition';
 import { ServiceInputs } from './ServiceInputs';
@@ -22,10 +22,10 @@ function ServiceList() {
       label: t('field.name'),
       isWide: true,
       render: ({ icon, color, title }) => (
-        <IconLabel name={icon} color={color} label={localize(title)} />
+        <IconLabel name={icon} color={color} label={localizeText(title)} />
       ),
     },
-    { label: t('field.kind'), render: service => localize(SERVICE_KIND_LABELS[service.kind]) },
+    { label: t('field.kind'), render: service => localizeText(SERVICE_KIND_LABELS[service.kind]) },
     {
       label: t('services.group'),
       render: service => groups.find(({ id }) => id === service.group_id)?.name,
@@ -34,7 +34,7 @@ function ServiceList() {
     {
       label: t('field.status'),
       render: ({ status = 'active' }) => (
-        <Badge tone={STATUS_TONES[status]} label={localize(SERVICE_STATUS_LABELS[status])} />
+        <Badge tone={STATUS_TONES[status]} label={localizeText(SERVICE_STATUS_LABELS[status])} />
       ),
     },
   ];
@@ -60,7 +60,7 @@ export const servicePages = {
   ...createEditorPages<ServiceValues>({
     Inputs: ServiceInputs,
     createTitle: t('services.create'),
-    getTitle: service => localize(service.title),
+    getTitle: service => localizeText(service.title),
     defaultValues: {
       kind: 'form',
       status: 'active',
