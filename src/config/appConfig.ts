@@ -1,4 +1,5 @@
 import type { LocalizedText } from '../api/types';
+import type { PhonePlatform } from '../device/types';
 
 export interface AppConfig {
   /** Scheme, host and optional path prefix of the server, without a trailing slash. */
@@ -10,4 +11,6 @@ export interface AppConfig {
   currencyLabel: string;
   /** Yandex MapKit key. Without one, addresses and coordinates are shown in place of the map. */
   mapApiKey: string | null;
+  /** The app's page in each store, which "Update the app" opens. Null until the page exists. */
+  storeUrls: Record<PhonePlatform, string | null>;
 }

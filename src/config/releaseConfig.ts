@@ -11,4 +11,8 @@ export const releaseConfig: AppConfig = {
   },
   currencyLabel: 'KM',
   mapApiKey: null,
+  storeUrls: {
+    android: 'https://play.google.com/store/apps/details?id=ba.pozornik.app',
+    ios: null,
+  },
 };

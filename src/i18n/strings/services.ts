@@ -11,6 +11,7 @@ export const services = {
     sr: 'Остале услуге су на почетном екрану.',
     en: 'The other services are on the Home screen.',
   },
+  openStore: { sr: 'Отворите продавницу', en: 'Open the store' },
   backToHome: { sr: 'На почетну', en: 'Back to Home' },
   optionalLabel: { sr: '{{label}} (необавезно)', en: '{{label}} (optional)' },
 

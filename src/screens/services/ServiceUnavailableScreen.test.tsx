@@ -24,6 +24,19 @@ it('asks for an update when a service needs a newer app', async () => {
   expect(screen.getByRole('heading', { name: 'Update the app' })).toBeOnTheScreen();
 });
 
+it("opens the app's store page for the update", async () => {
+  const environment = createEnvironmentWithServices(
+    buildPageService({ min_app_version: '99.0.0' }),
+  );
+  environment.device.platform = 'android';
+  await renderApp(environment);
+  await pressControl('After a road accident, Update');
+
+  await pressControl('Open the store');
+
+  expect(environment.device.links.openedUrls).toEqual([expect.stringContaining('play.google.com')]);
+});
+
 it('opens a service that has resumed since Home was refreshed', async () => {
   const environment = await renderApp(createEnvironmentWithServices(PAUSED_SERVICE));
   publishServices(environment, buildPageService());
