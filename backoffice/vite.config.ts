@@ -8,8 +8,7 @@ const PROJECT_DIRECTORY = path.resolve(import.meta.dirname, '..');
 export default defineConfig({
   root: import.meta.dirname,
   base: '/backoffice/',
-  cacheDir:
-    process.env.VITE_CACHE_DIR ?? path.join(PROJECT_DIRECTORY, 'node_modules/.vite/backoffice'),
+  cacheDir: path.join(PROJECT_DIRECTORY, 'node_modules/.vite/backoffice'),
   plugins: [react()],
   server: { host: '127.0.0.1', proxy: { '/v1': API_URL } },
   build: {

@@ -21,8 +21,7 @@ const apiProxy: ProxyOptions = {
 
 export default defineConfig({
   root: import.meta.dirname,
-  cacheDir:
-    process.env.VITE_CACHE_DIR ?? path.join(PROJECT_DIRECTORY, 'node_modules/.vite/preview'),
+  cacheDir: path.join(PROJECT_DIRECTORY, 'node_modules/.vite/preview'),
   plugins: [react()],
   define: { global: 'globalThis' },
   resolve: { alias: { 'react-native': 'react-native-web' }, extensions },
