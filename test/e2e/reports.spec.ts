@@ -30,7 +30,7 @@ async function readPhotoFiles(dataDirectory: string, names: string[]): Promise<B
   return Promise.all(photoPaths.map(filePath => readFile(path.join(dataDirectory, filePath))));
 }
 
-test('Acceptance check 4: a crime report with 2 photos is queued offline and sent after reconnecting', async ({
+test('acceptance check 4: a crime report with 2 photos is queued offline and sent after reconnecting', async ({
   app,
   page,
   database,
@@ -57,7 +57,7 @@ test('Acceptance check 4: a crime report with 2 photos is queued offline and sen
 });
 
 stubTest(
-  'Acceptance check 5: a 10-character description disables Submit',
+  'acceptance check 5: a 10-character description disables Submit',
   async ({ app, page }) => {
     await app.open();
 
@@ -68,7 +68,7 @@ stubTest(
   },
 );
 
-stubTest('Acceptance check 6: a fourth photo is blocked', async ({ app, page }) => {
+stubTest('acceptance check 6: a fourth photo is blocked', async ({ app, page }) => {
   await app.open();
   await writeCrimeReport(page);
   await attachPhotos(page, 3);
@@ -82,7 +82,7 @@ stubTest('Acceptance check 6: a fourth photo is blocked', async ({ app, page }) 
 });
 
 stubTest(
-  'Acceptance check 11: a complaint without contact details is not sent',
+  'acceptance check 11: a complaint without contact details is not sent',
   async ({ app, page, stub }) => {
     await app.open();
     await pressButton(page, /^Praise and complaints/);
